@@ -1,6 +1,6 @@
 const inNode = (name) => ({
   displayName: name,
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'jest', platform: 'web', isServer: true } }] },
 });

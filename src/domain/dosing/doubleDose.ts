@@ -1,0 +1,34 @@
+import { DOSE_LIMITS } from '../limits';
+import { oldestFirst } from '../order';
+import type { Dose, Instant } from '../records';
+import { DAY, HOUR } from '../time';
+
+export interface DoubleDose {
+  /** The same on every phone. */
+  key: string;
+  earlier: Dose;
+  later: Dose;
+}
+
+/** Long enough for a phone that was away for a weekend to hear of it. */
+const ALERT_DAYS = 3;
+
+/** Two caregivers' doses of one medicine inside its gap, newest first. */
+export function findDoubleDoses(doses: readonly Dose[], now: Instant): DoubleDose[] {
+  const ordered = oldestFirst(doses, (dose) => dose.givenAt);
+  return ordered
+    .flatMap((later, index) =>
+      now - later.givenAt >= ALERT_DAYS * DAY
+        ? []
+        : ordered
+            .slice(0, index)
+            .filter(
+              (earlier) =>
+                later.givenAt - earlier.givenAt < DOSE_LIMITS[later.medicine].gap.hours * HOUR &&
+                earlier.medicine === later.medicine &&
+                earlier.createdBy !== later.createdBy,
+            )
+            .map((earlier) => ({ key: `${earlier.id}+${later.id}`, earlier, later })),
+    )
+    .reverse();
+}

@@ -1,0 +1,62 @@
+import { ageInMonths } from '../children/age';
+import { ADVICE_LIMITS, DOSE_LIMITS, isNorthAmerica } from '../limits';
+import type { Dose, Instant } from '../records';
+import { DAY } from '../time';
+import { weightToCheckAgainst } from './caps';
+import { forWeight, toMg, totalMicrograms } from './quantities';
+import { dosesOf, windowEndingAt, type DosedChild, type Situation } from './situation';
+
+export interface ParacetamolExcess {
+  /** The most that was given in any 24 hours. */
+  mg: number;
+  /** Advice settles the excess only if it was taken at or after this. */
+  knownSince: Instant;
+}
+
+export function paracetamolExcess(
+  child: DosedChild,
+  doses: readonly Dose[],
+  now: Instant,
+): ParacetamolExcess | null {
+  const { mgPerKg, lastsDays } = ADVICE_LIMITS.paracetamolExcess;
+  const threshold = forWeight(mgPerKg, weightToCheckAgainst(child, now));
+  const given = dosesOf('paracetamol', doses);
+  const unsettled = given
+    .filter((dose) => now - dose.givenAt < lastsDays * DAY)
+    .map((dose) => windowEndingAt(dose.givenAt, given))
+    .map((day) => ({
+      total: totalMicrograms(day),
+      // A dose that was backdated after the call is news that the advice did not cover.
+      knownSince: day.reduce((latest, dose) => Math.max(latest, dose.givenAt, dose.updatedAt), 0),
+    }))
+    .filter(({ total, knownSince }) => total >= threshold && knownSince > (child.adviceTakenAt ?? 0));
+  if (unsettled.length === 0) return null;
+  return {
+    mg: toMg(Math.max(...unsettled.map(({ total }) => total))),
+    knownSince: Math.max(...unsettled.map(({ knownSince }) => knownSince)),
+  };
+}
+
+/** A reason not to give the medicine that no amount of waiting removes. */
+export type Restriction =
+  | { kind: 'avoid'; reason: string }
+  | { kind: 'doctorFirst'; cause: 'age'; underMonths: number }
+  | { kind: 'doctorFirst'; cause: 'weight'; underKg: number }
+  | { kind: 'doctorFirst'; cause: 'excess' };
+
+export function restrictionOn({ child, medicine, doses, region, now }: Situation): Restriction | null {
+  const reason = child.avoid[medicine];
+  if (reason !== undefined) return { kind: 'avoid', reason };
+
+  const { underKg, ...ages } = DOSE_LIMITS[medicine].doctorFirst;
+  const underMonths = isNorthAmerica(region) ? ages.underMonthsInNorthAmerica : ages.underMonths;
+  if (ageInMonths(child.birthDate, now) < underMonths)
+    return { kind: 'doctorFirst', cause: 'age', underMonths };
+  if (underKg !== null && child.weightKg !== null && child.weightKg < underKg) {
+    return { kind: 'doctorFirst', cause: 'weight', underKg };
+  }
+  if (medicine === 'paracetamol' && paracetamolExcess(child, doses, now)) {
+    return { kind: 'doctorFirst', cause: 'excess' };
+  }
+  return null;
+}

@@ -119,10 +119,10 @@ service cloud.firestore {
 
         function isLive(record) {
           return record.deleted == false
-            && ((collection == 'children' && isChild(record, familyId))
-              || (collection == 'profileEntries' && isProfileEntry(record))
-              || (collection == 'readings' && isReading(record))
-              || (collection == 'doses' && isDose(record)));
+            && (collection == 'children' ? isChild(record, familyId)
+              : collection == 'profileEntries' ? isProfileEntry(record)
+              : collection == 'readings' ? isReading(record)
+              : isDose(record));
         }
 
         function isWellFormed(record) {

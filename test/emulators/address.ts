@@ -5,7 +5,9 @@ export const PROJECT_ID = 'demo-feverlight';
 
 export const EMULATOR_HOST = config.emulators.firestore.host;
 
-export function emulatorPorts(offset = Number(process.env.FEVERLIGHT_PORT_OFFSET ?? 0)) {
+export const portOffsetFromEnvironment = () => Number(process.env.FEVERLIGHT_PORT_OFFSET ?? 0);
+
+export function emulatorPorts(offset = portOffsetFromEnvironment()) {
   const { auth, firestore, functions } = config.emulators;
   return { auth: auth.port + offset, firestore: firestore.port + offset, functions: functions.port + offset };
 }

@@ -12,7 +12,8 @@ export const nameSchema = z
   .trim()
   .refine((name) => Array.from(name).length <= MAX_NAME_CODE_POINTS)
   .nullish()
-  .transform((name) => name || null);
+  // Firestore can't store half an emoji, which a field's length limit may leave.
+  .transform((name) => name?.toWellFormed() || null);
 
 /** A callable whose handler runs only for a signed-in caller with well-formed input. */
 export function signedInCallable<Input, Output>(

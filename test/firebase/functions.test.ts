@@ -274,6 +274,7 @@ describe('setMemberName', () => {
   test.each([
     [' Mama ', 'Mama'],
     [longest, longest],
+    ['Mum\ud83e', 'Mum\ufffd'],
     ['  ', null],
     [null, null],
   ])('stores %j as %j, for the caller alone, and can be repeated', async (name, stored) => {

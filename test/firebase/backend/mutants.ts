@@ -28,8 +28,10 @@ function* weakenings(condition) {
   yield [condition, 'true'];
   const loosen = LOOSER_BOUNDS[operatorOf(condition)];
   if (loosen) yield [condition, loosen(condition.left.getText(), condition.right.getText())];
+  // Two versions of a record can differ only in a field that records have.
+  const extra = condition.getText().includes('affectedKeys') ? "'updatedAt'" : "'other'";
   for (const list of listsIn(condition)) {
-    yield [list, `[${[...list.elements.map((element) => element.getText()), "'other'"].join(', ')}]`];
+    yield [list, `[${[...list.elements.map((element) => element.getText()), extra].join(', ')}]`];
   }
 }
 

@@ -44,14 +44,9 @@ export const SOURCES = {
 export type SourceId = keyof typeof SOURCES;
 
 /** With no sources, the figure is the app's own. */
-interface Cited {
-  sources: readonly SourceId[];
-}
+type Cited = { sources: readonly SourceId[] };
 
-export interface MgLimit extends Cited {
-  mgPerKg: number;
-  maxMg: number;
-}
+export type MgLimit = Cited & { mgPerKg: number; maxMg: number };
 
 interface MedicineLimits {
   gap: Cited & { hours: number };
@@ -91,6 +86,7 @@ export const DOSE_LIMITS: Record<Medicine, MedicineLimits> = {
 export const ADVICE_LIMITS = {
   paracetamolExcess: { mgPerKg: 75, lastsDays: 7, sources: [] },
   newbornFever: { underMonths: 3, fromC: 38, sources: ['healthyChildren'] },
+  newbornLow: { underMonths: 3, underC: 36, sources: ['healthierTogether'] },
   babyFever: { underMonths: 6, fromC: 39, sources: ['nice'] },
   veryHighFever: { fromC: 40, sources: ['healthyChildren'] },
   lowTemperature: { underC: 36, sources: ['healthierTogether'] },
@@ -125,3 +121,9 @@ export const WEIGHT_BANDS = {
 export type Region = string | null;
 
 export const isNorthAmerica = (region: Region): boolean => region === 'US' || region === 'CA';
+
+/** The age under which a doctor should be asked first. */
+export function youngestMonths(medicine: Medicine, region: Region): number {
+  const { underMonths, underMonthsInNorthAmerica } = DOSE_LIMITS[medicine].doctorFirst;
+  return isNorthAmerica(region) ? underMonthsInNorthAmerica : underMonths;
+}

@@ -103,3 +103,26 @@ export interface MedicineSetting {
   lastVolumeMl: number | null;
   updatedAt: Instant;
 }
+
+export interface RecordTypes {
+  children: Child;
+  profileEntries: ProfileEntry;
+  doses: Dose;
+  readings: Reading;
+}
+
+export type RecordKind = keyof RecordTypes;
+export type RecordSet = { [Kind in RecordKind]: RecordTypes[Kind][] };
+
+/** The kinds of record that belong to a child. */
+export const ENTRY_KINDS = ['profileEntries', 'doses', 'readings'] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+
+/** In the order that another phone needs them. */
+export const RECORD_KINDS = ['children', ...ENTRY_KINDS] as const;
+
+/** A line of a child's history. */
+export type LogEntry = Reading | Dose;
+
+export const isDose = (entry: LogEntry): entry is Dose => 'givenAt' in entry;
+export const timeOf = (entry: LogEntry): Instant => (isDose(entry) ? entry.givenAt : entry.takenAt);

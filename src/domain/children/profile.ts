@@ -52,3 +52,9 @@ export function buildProfiles(children: Child[], allEntries: ProfileEntry[]): Ch
 
 export const findProfile = (profiles: ChildProfile[], id: string | null): ChildProfile | undefined =>
   profiles.find((profile) => id !== null && profile.ids.includes(id));
+
+/** The first child stands in when the selected one has been deleted. */
+export const selectedProfile = (
+  profiles: ChildProfile[],
+  selectedId: string | null,
+): ChildProfile | undefined => findProfile(profiles, selectedId) ?? profiles[0];

@@ -1,6 +1,7 @@
+import { isAuthor, type Caregiver } from '../family/family';
 import { DOSE_LIMITS } from '../limits';
 import { oldestFirst } from '../order';
-import type { Dose, Instant } from '../records';
+import type { Child, Dose, Instant } from '../records';
 import { DAY, HOUR } from '../time';
 
 export interface DoubleDose {
@@ -14,7 +15,15 @@ export interface DoubleDose {
 const ALERT_DAYS = 3;
 
 /** Two caregivers' doses of one medicine inside its gap, newest first. */
-export function findDoubleDoses(doses: readonly Dose[], now: Instant): DoubleDose[] {
+export function findDoubleDoses(
+  child: Pick<Child, 'familyId'>,
+  doses: readonly Dose[],
+  me: Caregiver,
+  now: Instant,
+): DoubleDose[] {
+  // A child who was never shared has one caregiver, even if a backup brought an older phone's id.
+  if (child.familyId === null) return [];
+  const caregiverOf = (dose: Dose) => (isAuthor(dose, me) ? me.deviceId : dose.createdBy);
   const ordered = oldestFirst(doses, (dose) => dose.givenAt);
   return ordered
     .flatMap((later, index) =>
@@ -26,7 +35,7 @@ export function findDoubleDoses(doses: readonly Dose[], now: Instant): DoubleDos
               (earlier) =>
                 later.givenAt - earlier.givenAt < DOSE_LIMITS[later.medicine].gap.hours * HOUR &&
                 earlier.medicine === later.medicine &&
-                earlier.createdBy !== later.createdBy,
+                caregiverOf(earlier) !== caregiverOf(later),
             )
             .map((earlier) => ({ key: `${earlier.id}+${later.id}`, earlier, later })),
     )

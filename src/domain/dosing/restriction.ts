@@ -1,5 +1,5 @@
 import { ageInMonths } from '../children/age';
-import { ADVICE_LIMITS, DOSE_LIMITS, isNorthAmerica } from '../limits';
+import { ADVICE_LIMITS, DOSE_LIMITS, youngestMonths } from '../limits';
 import type { Dose, Instant } from '../records';
 import { DAY } from '../time';
 import { weightToCheckAgainst } from './caps';
@@ -48,8 +48,8 @@ export function restrictionOn({ child, medicine, doses, region, now }: Situation
   const reason = child.avoid[medicine];
   if (reason !== undefined) return { kind: 'avoid', reason };
 
-  const { underKg, ...ages } = DOSE_LIMITS[medicine].doctorFirst;
-  const underMonths = isNorthAmerica(region) ? ages.underMonthsInNorthAmerica : ages.underMonths;
+  const { underKg } = DOSE_LIMITS[medicine].doctorFirst;
+  const underMonths = youngestMonths(medicine, region);
   if (ageInMonths(child.birthDate, now) < underMonths)
     return { kind: 'doctorFirst', cause: 'age', underMonths };
   if (underKg !== null && child.weightKg !== null && child.weightKg < underKg) {

@@ -5,17 +5,20 @@ import type { CalendarDate, Dose, Instant, Reading } from '../records';
 import { DAY, HOUR } from '../time';
 import { isFever, isStale } from './severity';
 
-const { newbornFever, babyFever, veryHighFever, lowTemperature, longFever, longMedicine } = ADVICE_LIMITS;
+const { newbornFever, newbornLow, babyFever, veryHighFever, lowTemperature, longFever, longMedicine } =
+  ADVICE_LIMITS;
 
 const READING_RULES = {
   newbornFever: (valueC, months) => months < newbornFever.underMonths && valueC >= newbornFever.fromC,
-  newbornLow: (valueC, months) => months < newbornFever.underMonths && valueC < lowTemperature.underC,
+  newbornLow: (valueC, months) => months < newbornLow.underMonths && valueC < newbornLow.underC,
   veryHighFever: (valueC) => valueC >= veryHighFever.fromC,
   babyFever: (valueC, months) => months < babyFever.underMonths && valueC >= babyFever.fromC,
 } satisfies Record<string, (valueC: number, months: number) => boolean>;
 
 type ReadingRule = keyof typeof READING_RULES;
 const MOST_URGENT_FIRST: ReadingRule[] = ['newbornFever', 'newbornLow', 'veryHighFever', 'babyFever'];
+
+export const ADVICE_KINDS = [...MOST_URGENT_FIRST, 'longFever', 'longMedicine', 'lowTemperature'] as const;
 
 export type Advice =
   | { kind: ReadingRule | 'lowTemperature'; urgent: boolean; reading: Reading }

@@ -1,0 +1,113 @@
+import { looksLikeSameChild, resolveMerges } from '../children/merges';
+import { buildProfiles, findProfile } from '../children/profile';
+import { canChange, type Caregiver } from '../family/family';
+import { isDose, timeOf, type Child, type LogEntry, type StoredRecord } from '../records';
+import { floorToMinute } from '../time';
+import type { AllData } from './writeBackup';
+
+export interface ChildMatch {
+  restored: Child;
+  existing: Child;
+  /** The name matches too. With only a birth date in common they may be twins. */
+  likely: boolean;
+}
+
+/** What only the caregiver can decide. The same shape, cut down to the accepted items, is the answer. */
+export interface RestoreQuestions {
+  bringBack: Child[];
+  sameChild: ChildMatch[];
+}
+
+const survivors = (children: Child[]) => resolveMerges(children).map(({ child }) => child);
+const isAmong = (children: Child[], { id }: Child) => children.some((child) => child.id === id);
+
+export function restoreQuestions(inFile: Child[], onPhone: Child[]): RestoreQuestions {
+  const addedByHand = survivors(onPhone).filter((child) => !isAmong(inFile, child));
+  const arriving = survivors(inFile).filter((child) => !isAmong(onPhone, child));
+  const pairs = arriving.flatMap((restored) =>
+    addedByHand
+      .filter((existing) => existing.birthDate === restored.birthDate)
+      .map((existing) => ({ restored, existing, likely: looksLikeSameChild(restored, existing) })),
+  );
+  const matched = pairs
+    .filter(({ likely }) => likely)
+    .flatMap(({ restored, existing }) => [restored, existing]);
+  return {
+    bringBack: survivors(inFile).filter(({ id }) =>
+      onPhone.some((child) => child.id === id && child.deleted),
+    ),
+    sameChild: pairs.filter(
+      (pair) => pair.likely || !(matched.includes(pair.restored) || matched.includes(pair.existing)),
+    ),
+  };
+}
+
+/** Leaves out an entry that was logged again by hand, under the other profile of the same child. */
+function withoutRelogged<Entry extends LogEntry>(
+  arriving: Entry[],
+  inFile: Entry[],
+  onPhone: Entry[],
+  children: Child[],
+) {
+  const merged = buildProfiles(children, []).filter(({ duplicates }) => duplicates.length > 0);
+  if (merged.length === 0) return arriving;
+  const eventOf = (entry: LogEntry) =>
+    [
+      findProfile(merged, entry.childId)?.id ?? entry.childId,
+      floorToMinute(timeOf(entry)),
+      isDose(entry) ? [entry.medicine, entry.mg] : entry.valueC,
+    ].join();
+  const fileIds = new Set(inFile.map(({ id }) => id));
+  const phoneIds = new Set(onPhone.map(({ id }) => id));
+  const byHand = new Map(
+    onPhone.filter(({ id, deleted }) => !deleted && !fileIds.has(id)).map((entry) => [eventOf(entry), entry]),
+  );
+  const isRelogged = (entry: Entry) => {
+    const twin = byHand.get(eventOf(entry));
+    // One entry by hand stands for one in the file. A second in the file was a second dose.
+    return twin !== undefined && twin.childId !== entry.childId && byHand.delete(eventOf(entry));
+  };
+  return arriving.filter((entry) => entry.deleted || phoneIds.has(entry.id) || !isRelogged(entry));
+}
+
+function newerRows<Row extends StoredRecord>(
+  inFile: Row[],
+  onPhone: Row[],
+  mayReplace: (row: Row) => boolean,
+) {
+  const existing = new Map(onPhone.map((row) => [row.id, row]));
+  return inFile.flatMap((row) => {
+    const ours = existing.get(row.id);
+    if (!ours) return [row];
+    if (row.updatedAt <= ours.updatedAt || !mayReplace(ours)) return [];
+    // A file never changes who owns a record, or whom a child is shared with.
+    return [{ ...row, createdBy: ours.createdBy, ...('familyId' in ours && { familyId: ours.familyId }) }];
+  });
+}
+
+export const childrenToRestore = (inFile: Child[], onPhone: Child[], me: Caregiver): Child[] =>
+  newerRows(inFile, onPhone, (child) => canChange(child, child, me));
+
+/** The file's entries that are new or newer. `onPhone` already holds the restored and merged children. */
+export function entriesToRestore(
+  inFile: AllData,
+  onPhone: AllData,
+  me: Caregiver,
+): Omit<AllData, 'children'> {
+  const { children } = onPhone;
+  const mayReplace = (row: StoredRecord & { childId: string }) =>
+    children.every((child) => child.id !== row.childId || canChange(row, child, me));
+  const log = <Entry extends LogEntry>(theirs: Entry[], ours: Entry[]) =>
+    withoutRelogged(newerRows(theirs, ours, mayReplace), theirs, ours, children);
+  return {
+    profileEntries: newerRows(inFile.profileEntries, onPhone.profileEntries, mayReplace),
+    doses: log(inFile.doses, onPhone.doses),
+    readings: log(inFile.readings, onPhone.readings),
+    medicineSettings: inFile.medicineSettings.filter(
+      ({ childId, medicine, updatedAt }) =>
+        !onPhone.medicineSettings.some(
+          (ours) => ours.childId === childId && ours.medicine === medicine && ours.updatedAt >= updatedAt,
+        ),
+    ),
+  };
+}

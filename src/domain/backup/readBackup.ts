@@ -1,0 +1,104 @@
+import type * as z from 'zod';
+
+import { buildProfiles, findProfile } from '../children/profile';
+import {
+  CHILD_COLOUR_COUNT,
+  ENTRY_KINDS,
+  type Instant,
+  type ProfileEntry,
+  type StoredRecord,
+} from '../records';
+import { backupFile, FORMAT_VERSION } from './format';
+import type { AllData } from './writeBackup';
+
+export const LARGEST_BACKUP_MB = 50;
+
+export interface Backup extends AllData {
+  exportedAt: Instant;
+}
+
+export type BackupProblem =
+  | { cause: 'tooLarge' | 'empty' | 'cutOff' | 'notJson' | 'foreign' | 'newer' }
+  | { cause: 'damaged'; field: string };
+
+type FileContents = z.output<typeof backupFile>;
+
+/** Of two rows with one id, the newer stands. */
+function toRecords<Row extends Omit<StoredRecord, 'syncState'>>(rows: Row[]) {
+  const byId = new Map<string, Row & StoredRecord>();
+  for (const row of rows) {
+    if (row.updatedAt >= (byId.get(row.id)?.updatedAt ?? 0))
+      byId.set(row.id, { ...row, syncState: 'pending' });
+  }
+  return [...byId.values()];
+}
+
+function toBackup(file: FileContents): Backup {
+  const children = toRecords(
+    file.children.map(({ weightKg, ...child }, index) => ({
+      ...child,
+      colour: child.colour ?? index % CHILD_COLOUR_COUNT,
+    })),
+  );
+  const profiles = buildProfiles(children, toRecords(file.profileEntries));
+  const bareWeights = file.children
+    .filter((child) => child.weightKg !== null && !findProfile(profiles, child.id)?.weightKg)
+    .map(({ id, createdBy, updatedAt, weightKg }): Omit<ProfileEntry, 'syncState'> => ({
+      // The child's own id, so that restoring again finds the same weighing.
+      id,
+      createdBy,
+      updatedAt,
+      deleted: false,
+      childId: id,
+      kind: 'weight',
+      recordedAt: updatedAt,
+      weightKg,
+      medicine: null,
+      reason: null,
+    }));
+  return {
+    exportedAt: file.exportedAt,
+    children,
+    profileEntries: toRecords([...file.profileEntries, ...bareWeights]),
+    readings: toRecords(file.readings),
+    doses: toRecords(file.doses),
+    medicineSettings: file.medicineSettings.filter((setting) => setting !== null),
+  };
+}
+
+function whyNotJson(text: string): BackupProblem {
+  if (!text) return { cause: 'empty' };
+  if (!text.startsWith('{')) return { cause: 'foreign' };
+  const isClosed = text.endsWith('}') && text.split('{').length <= text.split('}').length;
+  return { cause: isClosed ? 'notJson' : 'cutOff' };
+}
+
+const damagedAt = (path: PropertyKey[]): BackupProblem => ({
+  cause: 'damaged',
+  field: path.map((step) => (typeof step === 'number' ? `#${step + 1}` : String(step))).join(' › '),
+});
+
+/** Takes a file whole or not at all: a skipped dose would make every later answer wrong. */
+export function readBackup(fileText: string): Backup | BackupProblem {
+  // Trimming also drops a byte-order mark.
+  const text = fileText.trim();
+  let json: { formatVersion?: unknown; children?: unknown } | null;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    return whyNotJson(text);
+  }
+  if (typeof json?.formatVersion === 'number' && json.formatVersion > FORMAT_VERSION)
+    return { cause: 'newer' };
+  if (json?.formatVersion !== FORMAT_VERSION || !json.children) return { cause: 'foreign' };
+
+  const parsed = backupFile.safeParse(json);
+  if (!parsed.success) return damagedAt(parsed.error.issues[0]?.path ?? []);
+
+  const childIds = new Set(parsed.data.children.map(({ id }) => id));
+  for (const kind of ENTRY_KINDS) {
+    const orphan = parsed.data[kind].findIndex(({ childId }) => !childIds.has(childId));
+    if (orphan >= 0) return damagedAt([kind, orphan, 'childId']);
+  }
+  return toBackup(parsed.data);
+}

@@ -1,0 +1,30 @@
+import { doseStatus, type DoseStatus } from '../dosing/doseStatus';
+import { strengthOf, type Strength } from '../dosing/strength';
+import type { Region } from '../limits';
+import type { Dose, Instant, Medicine, MedicineSetting, Reading } from '../records';
+import type { ChildProfile } from './profile';
+
+/** No rule looks further back: 7 days of backdating or of a banner, a 24 h window, and a day to spare. */
+export const RULES_REACH_DAYS = 9;
+
+/** A child's recent records, with the latest reading and doses however old. Its size does not grow with history. */
+export interface ChildOverview {
+  child: ChildProfile;
+  doses: Dose[];
+  readings: Reading[];
+  medicineSettings: MedicineSetting[];
+}
+
+export const statusOf = (
+  overview: ChildOverview,
+  medicine: Medicine,
+  region: Region,
+  now: Instant,
+): DoseStatus => doseStatus({ child: overview.child, doses: overview.doses, medicine, region, now });
+
+export function rememberedBottle({ medicineSettings }: ChildOverview, medicine: Medicine): Strength | null {
+  const [latest] = medicineSettings
+    .filter((setting) => setting.medicine === medicine)
+    .sort((a, b) => b.updatedAt - a.updatedAt);
+  return latest ? strengthOf(latest) : null;
+}

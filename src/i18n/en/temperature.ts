@@ -1,0 +1,95 @@
+export const temperature = {
+  severity: {
+    low: 'Low',
+    normal: 'Normal',
+    raised: 'Raised',
+    fever: 'Fever',
+    high: 'High',
+    veryHigh: 'Very high',
+  },
+  method: { ear: 'Ear', forehead: 'Forehead', armpit: 'Armpit', oral: 'Oral', rectal: 'Rectal' },
+  reading: {
+    log: 'Log temperature',
+    edit: 'Edit temperature',
+    temperature: 'Temperature',
+    old: 'Old reading',
+    was: 'Was {{severity}}',
+    none: 'No readings yet',
+    noneHint: 'The latest one shows here.',
+    unit: 'Unit of temperature',
+    method: 'Method',
+    lower: 'Lower',
+    higher: 'Higher',
+    problem: {
+      missing: 'Enter the temperature.',
+      notANumber: 'Enter the temperature as one number, such as {{example}}.',
+      otherUnit: 'That looks like {{other}}.',
+      outOfRange:
+        'Enter {{min}} to {{max}}. Measure again, and if this reading is real, get emergency help now.',
+    },
+    switchUnit: 'Switch to {{unit}}',
+    save: 'Save {{temperature}} for {{name}}',
+    saveReading: 'Save reading for {{name}}',
+    saved: '{{temperature}} saved for {{name}}',
+  },
+  advice: {
+    measured: '{{name}} measured {{temperature}} {{when}}.',
+    newbornFever: {
+      title: 'Get urgent care now',
+      body: 'A baby under {{months, number}} months with {{degrees}} or more must be seen urgently, even if the fever comes down.',
+    },
+    newbornLow: {
+      title: 'Get urgent care now',
+      body: 'In a baby under {{months, number}} months, a temperature below {{degrees}} can be a sign of serious illness.',
+    },
+    veryHighFever: {
+      title: 'Get medical advice now',
+      body: 'At {{degrees}} or more, call a doctor at any age.',
+    },
+    babyFever: {
+      title: 'Get medical advice now',
+      body: 'A baby under {{months, number}} months with {{degrees}} or more needs a doctor.',
+    },
+    longFever: {
+      title: 'Get medical advice',
+      body: 'A fever that has lasted {{days, number}} days needs a doctor.',
+    },
+    longMedicine: {
+      title: 'Get medical advice',
+      body: 'After more than {{days, number}} days of medicine, ask a doctor before you go on.',
+    },
+    lowTemperature: {
+      title: 'Measure again',
+      body: 'Below {{degrees}} is low. Get medical advice if it stays low.',
+    },
+  },
+  help: {
+    title: 'When to get help',
+    emergencyTitle: 'Call emergency services',
+    emergencyBody: 'Call at once for any of these signs, whatever the temperature.',
+    signs: {
+      rash: 'A rash that does not fade when you press a glass on it',
+      neck: 'A stiff neck',
+      softSpot: 'A bulging soft spot on a baby’s head',
+      skin: 'Blue or mottled skin',
+      breathing: 'Working hard to breathe',
+      fit: 'A fit or seizure',
+      waking: 'Being hard to wake',
+    },
+    doctor: 'Call a doctor',
+    dehydration:
+      'Signs of dehydration need a doctor now: little urine, no tears, a dry mouth or sunken eyes.',
+    trust: 'You know your child. If you are worried, call.',
+  },
+  chart: {
+    range: 'Time range',
+    ranges: { day: '24 h', twoDays: '48 h', week: '7 d' },
+    latest: 'Latest',
+    peak: 'Peak',
+    doses: 'Doses',
+    summary: 'Chart of the last {{range}}: {{contents}}',
+    emptyBody: 'Readings and doses from the last {{range}} appear here.',
+    previous: 'Earlier entry',
+    next: 'Later entry',
+  },
+} as const;

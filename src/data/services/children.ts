@@ -1,0 +1,95 @@
+import { nextColour } from '../../domain/children/colour';
+import { canChange, canMerge } from '../../domain/family/family';
+import type { Child, Instant, Medicine, ProfileEntry } from '../../domain/records';
+import { loadProfiles } from '../store/childQueries';
+import { selectRecords } from '../store/rows';
+import type { Transaction } from '../store/Transaction';
+import { requireChild, requireOwnership, WriteRefused } from './refusals';
+
+export interface ChildDetails extends Pick<Child, 'name' | 'birthDate'> {
+  /** A new weighing, if there is one. */
+  weightKg: number | null;
+}
+
+type Fact = Pick<ProfileEntry, 'kind'> & Partial<Pick<ProfileEntry, 'weightKg' | 'medicine' | 'reason'>>;
+
+async function addProfileEntry(tx: Transaction, childId: string, fact: Fact, notBefore: Instant = 0) {
+  const child = await requireChild(tx, childId);
+  const entry = { ...tx.stamp(), childId: child.id, weightKg: null, medicine: null, reason: null, ...fact };
+  const isReplaced = (other: ProfileEntry) =>
+    child.ids.includes(other.childId) &&
+    !other.deleted &&
+    (entry.medicine ? other.medicine === entry.medicine : other.kind === entry.kind);
+  // The newest entry holds, so a correction must be newer than one that a fast clock dated.
+  const replaced = (await selectRecords(tx.db, 'profileEntries')).filter(isReplaced);
+  const recordedAt = Math.max(tx.now, notBefore, ...replaced.map((other) => other.recordedAt + 1));
+  await tx.put('profileEntries', [{ ...entry, recordedAt }]);
+}
+
+export const recordWeight = (tx: Transaction, childId: string, weightKg: number) =>
+  addProfileEntry(tx, childId, { kind: 'weight', weightKg });
+
+export const markToAvoid = (tx: Transaction, childId: string, medicine: Medicine, reason: string) =>
+  addProfileEntry(tx, childId, { kind: 'avoid', medicine, reason });
+
+export const liftAvoidMark = (tx: Transaction, childId: string, medicine: Medicine) =>
+  addProfileEntry(tx, childId, { kind: 'avoidLifted', medicine });
+
+export const recordAdviceTaken = (tx: Transaction, childId: string, excessKnownSince: Instant) =>
+  addProfileEntry(tx, childId, { kind: 'adviceTaken' }, excessKnownSince);
+
+export async function shareChild(tx: Transaction, childId: string): Promise<void> {
+  const { family } = tx.settings;
+  const child = await requireChild(tx, childId);
+  if (family && child.familyId !== family.id) await tx.edit('children', child, { familyId: family.id });
+}
+
+export const keepChildLocal = (tx: Transaction, childId: string) =>
+  tx.changeSettings({ keptLocalIds: [...tx.settings.keptLocalIds, childId] });
+
+export const askAgainAboutChild = (tx: Transaction, childId: string) =>
+  tx.changeSettings({ keptLocalIds: tx.settings.keptLocalIds.filter((id) => id !== childId) });
+
+export async function addChild(tx: Transaction, { weightKg, ...details }: ChildDetails): Promise<string> {
+  const colour = nextColour(await loadProfiles(tx.db));
+  const child = { ...tx.stamp(), ...details, colour, familyId: null, mergedInto: null, createdAt: tx.now };
+  await tx.put('children', [child]);
+  if (weightKg !== null) await recordWeight(tx, child.id, weightKg);
+  await tx.changeSettings({ selectedChildId: child.id });
+  return child.id;
+}
+
+export async function editChild(tx: Transaction, id: string, { weightKg, ...details }: ChildDetails) {
+  const child = await requireChild(tx, id);
+  if (details.name !== child.name || details.birthDate !== child.birthDate) {
+    requireOwnership(tx, child, child);
+    await tx.edit('children', child, details);
+  }
+  if (weightKg !== null) await recordWeight(tx, id, weightKg);
+}
+
+/** Hides the child and so all their records, which the purge erases with the profile. */
+export async function deleteChild(tx: Transaction, id: string): Promise<void> {
+  const child = await requireChild(tx, id);
+  requireOwnership(tx, child, child);
+  for (const profile of [child, ...child.duplicates]) {
+    if (canChange(profile, profile, tx.settings)) await tx.remove('children', profile);
+  }
+}
+
+/** The first profile points at the second, or the other way round where only that is permitted. */
+export async function mergeChildren(tx: Transaction, firstId: string, secondId: string): Promise<void> {
+  const first = await requireChild(tx, firstId);
+  const second = await requireChild(tx, secondId);
+  if (first.id === second.id) return;
+  const [duplicate, into] = canMerge(first, second, tx.settings) ? [first, second] : [second, first];
+  if (!canMerge(duplicate, into, tx.settings)) throw new WriteRefused('notYours');
+  await tx.edit('children', duplicate, { mergedInto: into.id });
+}
+
+export async function undoMerge(tx: Transaction, duplicateId: string): Promise<void> {
+  const child = await requireChild(tx, duplicateId);
+  const duplicate = child.duplicates.find(({ id }) => id === duplicateId) ?? child;
+  requireOwnership(tx, duplicate, duplicate);
+  await tx.edit('children', duplicate, { mergedInto: null });
+}

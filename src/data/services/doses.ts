@@ -1,0 +1,62 @@
+import { measuresOf } from '../../domain/dosing/amount';
+import { breachKeys, checkDose, type DoseCheck } from '../../domain/dosing/checkDose';
+import type { Strength } from '../../domain/dosing/strength';
+import { entryTimeProblem, resolveEntryTime } from '../../domain/input/entryTime';
+import type { Dose, Medicine, MedicineSetting } from '../../domain/records';
+import { floorToMinute } from '../../domain/time';
+import { loadDosesAround } from '../store/childQueries';
+import { putRows } from '../store/rows';
+import { medicineSettings } from '../store/schema';
+import type { Transaction } from '../store/Transaction';
+import { prepareEntry, type BadTime, type EntryChange, type EntryDraft } from './entries';
+
+export interface DoseDraft extends EntryDraft {
+  medicine: Medicine;
+  strength: Strength;
+  amount: number;
+  /** `covers` holds the keys of the breaches that the caregiver saw. */
+  override: { reason: string; covers: string[] } | null;
+}
+
+export type DoseOutcome =
+  | { outcome: 'saved'; dose: Dose; check: DoseCheck; change: EntryChange }
+  | { outcome: 'blocked'; check: DoseCheck }
+  | BadTime;
+
+/** Checks and writes in one transaction, since another caregiver's dose can arrive while a form is open. */
+export async function saveDose(tx: Transaction, draft: DoseDraft): Promise<DoseOutcome> {
+  const { medicine, strength, override } = draft;
+  const { now } = tx;
+  const { child, change, fields } = await prepareEntry(tx, 'doses', draft);
+  const givenAt = floorToMinute(resolveEntryTime(draft.time, now));
+  const problem = entryTimeProblem(givenAt, now, change.before?.givenAt);
+  if (problem) return { outcome: 'badTime', problem };
+
+  const proposed = { ...fields, ...measuresOf(draft.amount, strength), medicine, givenAt };
+  const doses = await loadDosesAround(tx.db, child.ids, givenAt, now);
+  const check = checkDose({ child, medicine, doses, region: tx.device.locale.region, now }, proposed);
+  const covered = override?.reason.trim() ? override.covers : [];
+  if (breachKeys(check).some((key) => !covered.includes(key))) return { outcome: 'blocked', check };
+
+  const dose = {
+    ...proposed,
+    overrideReason: override && check.level !== 'clear' ? override.reason.trim() : null,
+  };
+  await tx.put('doses', [dose]);
+
+  // Correcting or backdating an earlier dose says nothing of the bottle in use now.
+  const isLatest = !doses.some(
+    (other) => other.medicine === medicine && other.id !== dose.id && other.givenAt > givenAt,
+  );
+  if (isLatest) {
+    const bottle = { ...strength, childId: child.id, medicine, lastVolumeMl: dose.volumeMl, updatedAt: now };
+    await putRows(tx.db, medicineSettings, [bottle satisfies MedicineSetting]);
+  }
+  return { outcome: 'saved', dose, check, change };
+}
+
+/** Far more than can be raised in the days that an alert lasts. */
+const SETTLED_ALERTS_KEPT = 200;
+
+export const settleDoubleDose = (tx: Transaction, key: string) =>
+  tx.changeSettings({ settledAlerts: [...tx.settings.settledAlerts, key].slice(-SETTLED_ALERTS_KEPT) });

@@ -1,0 +1,61 @@
+import type { EntryTime, EntryTimeProblem } from '../../domain/input/entryTime';
+import type { EntryKind, RecordTypes } from '../../domain/records';
+import type { LogKind } from '../store/childQueries';
+import { selectById } from '../store/rows';
+import type { Transaction } from '../store/Transaction';
+import { requireChild, requireOwnership } from './refusals';
+
+export interface EntryDraft {
+  /** Chosen when the form opens, so that saving twice writes one record. */
+  id: string;
+  childId: string;
+  time: EntryTime;
+  note: string | null;
+}
+
+export interface BadTime {
+  outcome: 'badTime';
+  problem: EntryTimeProblem;
+}
+
+/** Enough to take a write back. */
+export interface EntryChange<Kind extends EntryKind = EntryKind> {
+  kind: Kind;
+  id: string;
+  before: RecordTypes[Kind] | null;
+}
+
+/** What saving a dose and a reading have in common: the child, the version being replaced, and shared fields. */
+export async function prepareEntry<Kind extends LogKind>(tx: Transaction, kind: Kind, draft: EntryDraft) {
+  const child = await requireChild(tx, draft.childId);
+  const before = await selectById(tx.db, kind, draft.id);
+  requireOwnership(tx, before, child);
+  const change: EntryChange<Kind> = { kind, id: draft.id, before };
+  const fields = {
+    ...tx.stamp(before),
+    id: draft.id,
+    childId: before?.childId ?? child.id,
+    loggedBy: before ? before.loggedBy : tx.settings.caregiverName,
+    note: draft.note,
+  };
+  return { child, change, fields };
+}
+
+async function ownEntry(tx: Transaction, kind: EntryKind, id: string) {
+  const entry = await selectById(tx.db, kind, id);
+  if (entry) requireOwnership(tx, entry, await requireChild(tx, entry.childId));
+  return entry;
+}
+
+export async function deleteEntry(tx: Transaction, kind: EntryKind, id: string): Promise<EntryChange> {
+  const before = await ownEntry(tx, kind, id);
+  if (before) await tx.remove(kind, before);
+  return { kind, id, before };
+}
+
+/** A newer write, not a rollback: the change may have reached another phone already. */
+export async function undoChange(tx: Transaction, { kind, id, before }: EntryChange): Promise<void> {
+  const current = await ownEntry(tx, kind, id);
+  if (!current) return;
+  await (before && !before.deleted ? tx.edit(kind, current, before) : tx.remove(kind, current));
+}

@@ -1,0 +1,65 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+
+import { undoChange, type EntryChange } from '../../data/services/entries';
+import { WriteRefused } from '../../data/services/refusals';
+import type { Settings } from '../../data/store/settings';
+import type { Store } from '../../data/store/store';
+import { ServerError } from '../../data/sync/FamilyServer';
+import { showToast } from '../primitives/Toast';
+import { useServices, useWords } from './appContext';
+import { overviewsQuery } from './queries';
+import { useDialogs } from './useDialogs';
+
+/** How a screen changes things: one task at a time, and no failure in silence. */
+export function useTask() {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const { t } = useWords();
+  const { tell } = useDialogs();
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  function explain(error: unknown, usualCause: 'write' | 'file'): string {
+    if (error instanceof WriteRefused) return t(`failure.${error.reason}`);
+    return error instanceof ServerError ? t(`family.problem.${error.problem}`) : t(`failure.${usualCause}`);
+  }
+
+  async function run(task: () => Promise<unknown>, usualCause: 'write' | 'file' = 'write'): Promise<void> {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    try {
+      await task();
+    } catch (error) {
+      void tell({ title: t('failure.title'), body: explain(error, usualCause), tone: 'error' });
+    }
+    running.current = false;
+    setBusy(false);
+  }
+
+  /** Resolves once the countdowns know of the write, so that no form closes onto a stale "Allowed now". */
+  const write: Store['write'] = async (work) => {
+    const result = await services.store.write(work);
+    await queryClient.prefetchQuery(overviewsQuery(services));
+    return result;
+  };
+
+  const change = (work: Parameters<Store['write']>[0]) => run(() => write(work));
+
+  return {
+    busy,
+    run,
+    write,
+    change,
+    changeSettings: (changes: Partial<Settings>) => run(() => services.store.changeSettings(changes)),
+
+    offerUndo(message: string, entryChange: EntryChange) {
+      const undo = async () => {
+        await write((tx) => undoChange(tx, entryChange));
+        showToast({ message: t('form.undone') });
+      };
+      showToast({ message, action: { label: t('actions.undo'), onPress: () => void run(undo) } });
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { settleDoubleDose } from '../../../data/services/doses';
+import { deleteEntry } from '../../../data/services/entries';
+import { findDoubleDoses, type DoubleDose } from '../../../domain/dosing/doubleDose';
+import { medicineName } from '../../../i18n/dosePhrases';
+import { otherAuthor, whoGave } from '../../../i18n/limitPhrases';
+import type { ChildScreenProps } from '../../components/childScreens';
+import { useCaregiver, useSetting, useWords } from '../../hooks/appContext';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useNow } from '../../hooks/useNow';
+import { useTask } from '../../hooks/useTask';
+import { ask } from '../../primitives/Dialog';
+import { Notice } from '../../primitives/Notice';
+
+export function DoubleDoseAlert({ overview: { child, doses } }: ChildScreenProps) {
+  const words = useWords();
+  const { t } = words;
+  const me = useCaregiver();
+  const settled = useSetting('settledAlerts');
+  const now = useNow();
+  const { run, write, offerUndo } = useTask();
+  const { confirm, tell } = useDialogs();
+  const alert = findDoubleDoses(child, doses, me, now).find(({ key }) => !settled.includes(key));
+  if (!alert) return null;
+
+  const facts = [
+    t('doubleDose.heading', { medicine: medicineName(words, alert.later.medicine), name: child.name }),
+    ...[alert.earlier, alert.later].map((dose) => whoGave(words, dose, { child, me, now })),
+  ].join(' ');
+
+  async function oneDose({ later }: DoubleDose) {
+    const who = otherAuthor(words, later, child, me);
+    if (who)
+      return tell({
+        title: t('doubleDose.theirsTitle', { who }),
+        body: t('doubleDose.theirsBody'),
+        icon: 'people',
+      });
+    const question = { title: t('doubleDose.removeTitle'), body: t('doubleDose.removeBody') };
+    if (await confirm(question, t('doubleDose.remove'))) {
+      offerUndo(t('form.deleted'), await write((tx) => deleteEntry(tx, 'doses', later.id)));
+    }
+  }
+
+  async function twoDoses({ key }: DoubleDose) {
+    const advice = { title: t('doubleDose.callTitle'), body: t('doubleDose.callBody', { name: child.name }) };
+    if (
+      await confirm(
+        { ...advice, tone: 'error', icon: 'urgent' },
+        t('doubleDose.understood'),
+        t('actions.close'),
+      )
+    ) {
+      await write((tx) => settleDoubleDose(tx, key));
+    }
+  }
+
+  const settle = async () => {
+    const next = await ask(
+      { title: t('doubleDose.question'), body: `${facts} ${t('doubleDose.askEachOther')}` },
+      [
+        { label: t('doubleDose.one'), answer: oneDose },
+        { label: t('doubleDose.two'), answer: twoDoses },
+        { label: t('actions.cancel'), kind: 'link' },
+      ],
+    );
+    await next?.(alert);
+  };
+
+  return (
+    <Notice
+      tone="error"
+      title={t('doubleDose.title')}
+      body={facts}
+      action={{ label: t('doubleDose.settle'), onPress: () => void run(settle) }}
+    />
+  );
+}

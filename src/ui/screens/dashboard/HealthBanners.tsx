@@ -1,0 +1,80 @@
+import { recordAdviceTaken } from '../../../data/services/children';
+import { paracetamolExcess } from '../../../domain/dosing/restriction';
+import { adviceFor, type Advice } from '../../../domain/temperature/advice';
+import { medicineWord, mgText } from '../../../i18n/dosePhrases';
+import { adviceText, temperatureText } from '../../../i18n/temperaturePhrases';
+import { when } from '../../../i18n/timePhrases';
+import type { ChildScreenProps } from '../../components/childScreens';
+import { useSetting, useWords } from '../../hooks/appContext';
+import { useOverviews } from '../../hooks/queries';
+import { useNow } from '../../hooks/useNow';
+import { useTask } from '../../hooks/useTask';
+import { Notice } from '../../primitives/Notice';
+import { DoubleDoseAlert } from './DoubleDoseAlert';
+
+function ExcessBanner({ overview: { child, doses } }: ChildScreenProps) {
+  const words = useWords();
+  const { t } = words;
+  const { change } = useTask();
+  const excess = paracetamolExcess(child, doses, useNow());
+  if (!excess) return null;
+  return (
+    <Notice
+      tone="error"
+      icon="urgent"
+      title={t('excess.title')}
+      body={t('excess.body', {
+        name: child.name,
+        mg: mgText(words, excess.mg),
+        medicine: medicineWord(words, 'paracetamol'),
+      })}
+      action={{
+        label: t('excess.settle'),
+        onPress: () => void change((tx) => recordAdviceTaken(tx, child.id, excess.knownSince)),
+      }}
+    />
+  );
+}
+
+/** Most urgent first. An overdose can arrive from another phone, so it shows whichever child is selected. */
+export function HealthBanners({ overview }: ChildScreenProps) {
+  const words = useWords();
+  const unit = useSetting('unit');
+  const everyChild = useOverviews();
+  const now = useNow();
+  const { name, birthDate } = overview.child;
+  const advice = adviceFor(birthDate, overview, now);
+
+  function banner(item: Advice) {
+    const { title, body } = adviceText(words, item.kind, unit);
+    const measured =
+      'reading' in item &&
+      words.t('advice.measured', {
+        name,
+        temperature: temperatureText(words, item.reading, unit),
+        when: when(words, item.reading.takenAt, now),
+      });
+    return (
+      <Notice
+        key={item.kind}
+        tone={item.urgent ? 'error' : 'warning'}
+        icon={item.urgent ? 'urgent' : 'doctor'}
+        title={title}
+        body={measured ? `${measured} ${body}` : body}
+      />
+    );
+  }
+
+  return (
+    <>
+      {advice.filter(({ urgent }) => urgent).map(banner)}
+      {everyChild.map((each) => (
+        <ExcessBanner key={each.child.id} overview={each} />
+      ))}
+      {everyChild.map((each) => (
+        <DoubleDoseAlert key={each.child.id} overview={each} />
+      ))}
+      {advice.filter(({ urgent }) => !urgent).map(banner)}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+
+import { restoreBackup, type OpenedBackup } from '../../../data/backup/backup';
+import { buildProfiles } from '../../../domain/children/profile';
+import type { LogEntry } from '../../../domain/records';
+import { dotted } from '../../../i18n/words';
+import { ChildAvatar } from '../../components/ChildAvatar';
+import { StackScreen } from '../../components/Screen';
+import { useWords } from '../../hooks/appContext';
+import { useTask } from '../../hooks/useTask';
+import { Button } from '../../primitives/Button';
+import { Section } from '../../primitives/Layout';
+import { ListRow } from '../../primitives/ListRow';
+import { Hint } from '../../primitives/Notice';
+import { SwitchRow } from '../../primitives/SwitchRow';
+import { showToast } from '../../primitives/Toast';
+import { useOpenedBackup } from './RestoreButton';
+
+const toggled = <Item,>(items: Item[], item: Item, on: boolean) =>
+  on ? [...items, item] : items.filter((other) => other !== item);
+
+function RestorePreview({ backup, questions }: OpenedBackup) {
+  const { t, format } = useWords();
+  const navigation = useNavigation();
+  const { run, write, busy } = useTask();
+  const [bringBack, setBringBack] = useState(questions.bringBack);
+  const [sameChild, setSameChild] = useState(questions.sameChild.filter(({ likely }) => likely));
+
+  const contents = useMemo(
+    () =>
+      buildProfiles(backup.children, []).map((child) => {
+        const countOf = (entries: LogEntry[]) =>
+          entries.filter(({ childId, deleted }) => !deleted && child.ids.includes(childId)).length;
+        return { child, readings: countOf(backup.readings), doses: countOf(backup.doses) };
+      }),
+    [backup],
+  );
+
+  async function restore() {
+    const changed = await write((tx) => restoreBackup(tx, backup, { bringBack, sameChild }));
+    if (navigation.isFocused()) navigation.goBack();
+    showToast({ message: t(changed ? 'restore.done' : 'restore.unchanged') });
+  }
+
+  const confirm = <Button label={t('restore.confirm')} busy={busy} onPress={() => void run(restore)} />;
+  return (
+    <StackScreen
+      title={t('restore.title')}
+      subtitle={t('restore.made', { date: format.date(backup.exportedAt) })}
+      footer={confirm}
+    >
+      <Section title={t('restore.holds')}>
+        {contents.map(({ child, readings, doses }) => (
+          <ListRow
+            key={child.id}
+            leading={<ChildAvatar child={child} />}
+            title={child.name}
+            detail={dotted(t('counts.readings', { count: readings }), t('counts.doses', { count: doses }))}
+          />
+        ))}
+        <Hint icon="info">{t(contents.length > 0 ? 'restore.how' : 'restore.nothing')}</Hint>
+      </Section>
+      {questions.bringBack.length + questions.sameChild.length > 0 && (
+        <Section title={t('restore.questions')}>
+          {questions.bringBack.map((child) => (
+            <SwitchRow
+              key={child.id}
+              icon="restore"
+              title={t('restore.bringBack', { name: child.name })}
+              detail={t('restore.bringBackDetail')}
+              value={bringBack.includes(child)}
+              onChange={(on) => setBringBack(toggled(bringBack, child, on))}
+            />
+          ))}
+          {questions.sameChild.map((match) => (
+            <SwitchRow
+              key={match.restored.id + match.existing.id}
+              icon="merge"
+              title={t('restore.same', { restored: match.restored.name, existing: match.existing.name })}
+              detail={t('restore.sameDetail')}
+              value={sameChild.includes(match)}
+              onChange={(on) => setSameChild(toggled(sameChild, match, on))}
+            />
+          ))}
+        </Section>
+      )}
+    </StackScreen>
+  );
+}
+
+export function RestoreScreen() {
+  // Taken over from the store, so that the file's memory goes when this screen does.
+  const [opened] = useState(useOpenedBackup((state) => state.opened));
+  useEffect(() => useOpenedBackup.setState({ opened: null }), []);
+  return opened && <RestorePreview {...opened} />;
+}

@@ -1,0 +1,63 @@
+import { weightForAge } from '../../../domain/children/weight';
+import { amountRange, mgIn, suggestAmount } from '../../../domain/dosing/amount';
+import { weightText } from '../../../i18n/childPhrases';
+import { amountText, mgRangeText, mgText } from '../../../i18n/dosePhrases';
+import { dotted } from '../../../i18n/words';
+import { useWords } from '../../hooks/appContext';
+import { Button } from '../../primitives/Button';
+import { Stack } from '../../primitives/Layout';
+import { Hint } from '../../primitives/Notice';
+import { Text } from '../../primitives/Text';
+import type { DoseForm } from './useDoseForm';
+
+/** The range, and the suggestion while a dose is allowed. Nothing where a doctor should decide. */
+export function DoseGuidance({ form }: { form: DoseForm }) {
+  const words = useWords();
+  const { t, format } = words;
+  const { child, status, now } = form;
+  const { strength } = form.values;
+  if (!status.caps || child.weightKg === null || status.restriction) return null;
+
+  const range = { lowMg: status.caps.lowMg, highMg: status.caps.doseMg };
+  const amounts = strength && amountRange(range, strength);
+  const suggestion = form.edited ? null : status.suggestion;
+  const suggested = suggestion && strength && suggestAmount(suggestion, strength);
+  const measurable =
+    strength &&
+    amounts &&
+    `${amounts.low < amounts.high ? `${format.number(amounts.low)}–` : ''}${amountText(words, amounts.high, strength.form)}`;
+
+  return (
+    <Stack gap="s" testID="dose-guidance">
+      {suggestion && strength && suggested !== null && (
+        <Button
+          kind="tinted"
+          label={t(
+            mgIn(suggested, strength) < suggestion.highMg ? 'dose.suggestedRounded' : 'dose.suggested',
+            { mg: mgText(words, suggestion.highMg), amount: amountText(words, suggested, strength.form) },
+          )}
+          onPress={() => form.set('amount', format.number(suggested))}
+        />
+      )}
+      {suggestion && strength && suggested === null && (
+        <Hint icon="warning" tone="warning">
+          {t('dose.cannotMeasure')}
+        </Hint>
+      )}
+      {suggestion?.limitedByDailyCap && (
+        <Hint icon="warning" tone="warning">
+          {t('dose.reduced')}
+        </Hint>
+      )}
+      <Text variant="small" tone="second" centred>
+        {t('dose.range', {
+          weight: weightText(words, child.weightKg),
+          range: dotted(mgRangeText(words, range.lowMg, range.highMg), measurable),
+        })}
+      </Text>
+      {weightForAge(child.weightKg, child.birthDate, now) === 'high' && (
+        <Hint icon="info">{t('dose.heavyChild', { name: child.name })}</Hint>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,22 @@
+import { initializeApp } from 'firebase/app';
+import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+
+import { emulators } from '../../firebase.json';
+import { firebaseServer } from '../../src/data/firebase/firebaseServer';
+
+const HOST = '127.0.0.1';
+
+export function openEmulatorProject() {
+  // The tests run their own emulators beside those of `npm run dev`.
+  const offset = Number(localStorage.getItem('feverlight.portOffset'));
+  const app = initializeApp({ projectId: 'demo-feverlight', apiKey: 'demo' });
+  const auth = initializeAuth(app, { persistence: browserLocalPersistence });
+  const firestore = getFirestore(app);
+  const functions = getFunctions(app);
+  connectAuthEmulator(auth, `http://${HOST}:${emulators.auth.port + offset}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, HOST, emulators.firestore.port + offset);
+  connectFunctionsEmulator(functions, HOST, emulators.functions.port + offset);
+  return firebaseServer({ app, auth, firestore, functions });
+}

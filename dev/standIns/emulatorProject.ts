@@ -13,10 +13,13 @@ export function openEmulatorProject() {
   const offset = Number(localStorage.getItem('feverlight.portOffset'));
   const app = initializeApp({ projectId: 'demo-feverlight', apiKey: 'demo' });
   const auth = initializeAuth(app, { persistence: browserLocalPersistence });
-  const firestore = getFirestore(app);
   const functions = getFunctions(app);
   connectAuthEmulator(auth, `http://${HOST}:${emulators.auth.port + offset}`, { disableWarnings: true });
-  connectFirestoreEmulator(firestore, HOST, emulators.firestore.port + offset);
   connectFunctionsEmulator(functions, HOST, emulators.functions.port + offset);
-  return firebaseServer({ app, auth, firestore, functions });
+  function openFirestore() {
+    const firestore = getFirestore(app);
+    connectFirestoreEmulator(firestore, HOST, emulators.firestore.port + offset);
+    return firestore;
+  }
+  return firebaseServer({ app, auth, functions, openFirestore });
 }

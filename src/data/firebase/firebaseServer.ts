@@ -2,9 +2,7 @@ import { deleteApp, FirebaseError, type FirebaseApp } from 'firebase/app';
 import { onAuthStateChanged, signInAnonymously, signOut, type Auth } from 'firebase/auth';
 import {
   collection,
-  disableNetwork,
   doc,
-  enableNetwork,
   getDocFromServer,
   onSnapshot,
   orderBy,
@@ -12,6 +10,7 @@ import {
   serverTimestamp,
   setDoc,
   setLogLevel,
+  terminate,
   Timestamp,
   where,
   type DocumentData,
@@ -33,8 +32,8 @@ import {
 export interface FirebaseProject {
   app: FirebaseApp;
   auth: Auth;
-  firestore: Firestore;
   functions: Functions;
+  openFirestore(): Firestore;
 }
 
 const CALL_TIMEOUT = 20_000;
@@ -84,10 +83,11 @@ function toArrival(snapshot: QuerySnapshot): Arrival {
   };
 }
 
-export function firebaseServer({ app, auth, firestore, functions }: FirebaseProject): FamilyServer {
+export function firebaseServer({ app, auth, functions, openFirestore }: FirebaseProject): FamilyServer {
   // The SDK's own messages can quote a document.
   setLogLevel('silent');
 
+  let firestore = openFirestore();
   const familyDoc = (familyId: string) => doc(firestore, 'families', familyId);
   const call = <Reply = void>(name: string, data: object) =>
     attempt(
@@ -153,7 +153,11 @@ export function firebaseServer({ app, auth, firestore, functions }: FirebaseProj
         }),
       ),
 
-    reconnect: () => attempt(() => disableNetwork(firestore).then(() => enableNetwork(firestore))),
+    // Not disableNetwork and enableNetwork: overlapping calls trip an assertion that stops the SDK for good.
+    reconnect() {
+      terminate(firestore).catch(() => {});
+      firestore = openFirestore();
+    },
 
     // Never signOut: an anonymous user can't sign in again, and would lose the family.
     close: () => attempt(() => deleteApp(app)),

@@ -11,5 +11,5 @@ export function openPhoneProject(options: FirebaseOptions): FamilyServer {
   const app = initializeApp(options);
   // Without this, each launch would be a new user outside the family.
   const auth = initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) });
-  return firebaseServer({ app, auth, firestore: getFirestore(app), functions: getFunctions(app) });
+  return firebaseServer({ app, auth, functions: getFunctions(app), openFirestore: () => getFirestore(app) });
 }

@@ -40,10 +40,6 @@ export class Connection {
     return { server, uid };
   }
 
-  async reconnect(): Promise<void> {
-    await Promise.allSettled([this.opening?.then((server) => server.reconnect())]);
-  }
-
   async close(): Promise<void> {
     const { opening } = this;
     this.opening = null;

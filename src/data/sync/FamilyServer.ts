@@ -49,7 +49,7 @@ export const problemOf = (error: unknown): ServerProblem | null =>
 
 type OnError = (error: ServerError) => void;
 
-/** The family's shared copy. Every failure is a ServerError. */
+/** The family's shared copy. Every failure is a ServerError, and a watch lasts until `reconnect` or `close`. */
 export interface FamilyServer {
   /** Resolves to the uid, which is the same on every launch. */
   signIn(): Promise<string>;
@@ -66,7 +66,7 @@ export interface FamilyServer {
   time(): Promise<Instant>;
 
   fetchFamily(familyId: string): Promise<Family>;
-  watchFamily(familyId: string, onFamily: (family: Family) => void, onError: OnError): Unsubscribe;
+  watchFamily(familyId: string, onFamily: (family: Family) => void, onError: OnError): void;
 
   fetch(familyId: string, kind: RecordKind, id: string): Promise<SharedDocument | null>;
   watch(
@@ -75,12 +75,12 @@ export interface FamilyServer {
     syncedAfter: Instant,
     onArrival: (arrival: Arrival) => void,
     onError: OnError,
-  ): Unsubscribe;
+  ): void;
   /** Offline, this waits until the link is back. */
   send(familyId: string, kind: RecordKind, document: SharedDocument): Promise<void>;
 
-  /** Drops the link and opens another, without waiting out a back-off. */
-  reconnect(): Promise<void>;
+  /** Drops the link, with its listeners, unsent writes and back-off, and opens another. */
+  reconnect(): void;
   close(): Promise<void>;
 }
 

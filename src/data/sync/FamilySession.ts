@@ -1,7 +1,7 @@
 import type { Family } from '../../domain/family/family';
 import { RECORD_KINDS, type Instant, type RecordKind } from '../../domain/records';
 import { MINUTE } from '../../domain/time';
-import { coalesced, within, type Unsubscribe } from '../async';
+import { coalesced, within } from '../async';
 import type { Settings } from '../store/settings';
 import type { Store } from '../store/store';
 import type { Arrival, FamilyLink } from './FamilyServer';
@@ -21,7 +21,6 @@ interface SessionEvents {
 
 /** Listens to one family and sends to it, until it is stopped. */
 export class FamilySession {
-  private readonly listeners: Unsubscribe[] = [];
   private readonly interruptions = new Set<() => void>();
   private readonly firstPull: Promise<unknown>;
   private applied: Promise<unknown>;
@@ -41,7 +40,7 @@ export class FamilySession {
     this.firstPull = Promise.all(RECORD_KINDS.map((kind) => this.listen(kind, since)));
     // The record listeners notice a removal late. The family's own document is refused at once.
     const onFamily = (family: Family) => void this.remember({ family }).catch(events.onBroken);
-    this.listeners.push(server.watchFamily(familyId, onFamily, events.onBroken));
+    server.watchFamily(familyId, onFamily, events.onBroken);
   }
 
   /** Resolves once this phone holds everything that the server held when it was called. */
@@ -74,8 +73,8 @@ export class FamilySession {
 
   stop(): void {
     this.stopped = true;
-    this.listeners.forEach((unsubscribe) => unsubscribe());
     this.interruptions.forEach((interrupt) => interrupt());
+    this.link.server.reconnect();
   }
 
   private listen(kind: RecordKind, since: Instant): Promise<void> {
@@ -90,9 +89,7 @@ export class FamilySession {
         }
         if (complete) pulled();
       };
-      this.listeners.push(
-        this.link.server.watch(this.link.familyId, kind, since, onArrival, this.events.onBroken),
-      );
+      this.link.server.watch(this.link.familyId, kind, since, onArrival, this.events.onBroken);
     });
   }
 

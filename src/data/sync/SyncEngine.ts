@@ -9,7 +9,7 @@ import { FamilySession } from './FamilySession';
 import { countUnsent } from './outbox';
 
 const FIRST_RETRY = 2000;
-const CLOCK_CHECK_EVERY = 5 * MINUTE;
+const CLOCK_CHECK_EVERY = 2.5 * MINUTE;
 
 /** Decides when to sync, and keeps track of how it is going. No save ever waits for it. */
 export class SyncEngine {
@@ -77,7 +77,8 @@ export class SyncEngine {
 
   /** Catches up now, and says whether that worked. */
   async refresh(): Promise<boolean> {
-    if (!this.caughtUp || !this.active) await this.connection.reconnect();
+    // A link that is in doubt may be dead, or waiting out a long back-off.
+    if (this.session && !(this.caughtUp && this.active)) this.endSession();
     await this.check();
     return this.caughtUp;
   }
@@ -183,6 +184,7 @@ export class SyncEngine {
     if (serverTime === null || Math.abs(now() - askedAt) > MINUTE) return;
     session.noteServerTime(serverTime);
     this.clock = { error: now() - serverTime, checkedAt: askedAt };
-    this.statusChanged.emit();
+    // Only a proof that starts after this moment can move the cursor up to it.
+    await this.check();
   }
 }

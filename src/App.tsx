@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { openServices, type Services } from './data/openServices';
 import { createWords } from './i18n/words';
+import { ClockWatch } from './ui/components/ClockWatch';
 import { Themed } from './ui/components/Themed';
 import { HostContext, ServicesContext, useServices, useSetting, type Host } from './ui/hooks/appContext';
 import { createQueryClient, overviewsQuery } from './ui/hooks/queries';
@@ -31,6 +32,7 @@ function Opened() {
         <RootNavigator hasChildren={hasChildren} />
       )}
       <DialogHost />
+      <ClockWatch />
     </Themed>
   );
 }

@@ -19,6 +19,10 @@
         display: flex;
         overflow: hidden;
       }
+      :is(input, textarea):focus-visible {
+        outline: 2px solid light-dark(#0f766e, #00d1ff);
+        outline-offset: -1px;
+      }
       #tools {
         display: none;
       }

@@ -1,9 +1,10 @@
+import { amountOf } from '../domain/dosing/amount';
 import type { DoseStatus } from '../domain/dosing/doseStatus';
 import type { SyncStatus } from '../domain/family/syncStatus';
 import type { Child, Dose, Instant, Reading } from '../domain/records';
 import type { Advice } from '../domain/temperature/advice';
 import { severityOf } from '../domain/temperature/severity';
-import { givenAmount, medicineWord, mgText } from './dosePhrases';
+import { amountText, medicineWord, mgText, strengthText } from './dosePhrases';
 import { restrictionReason } from './limitPhrases';
 import { blindSpotText } from './syncPhrases';
 import { adviceText, temperatureText } from './temperaturePhrases';
@@ -29,7 +30,9 @@ export const sayDoseSaved = (words: Words, { name }: Child, dose: Dose): string 
     name,
     medicine: medicineWord(words, dose.medicine),
     mg: mgText(words, dose.mg),
-    amount: givenAmount(words, dose),
+    // Spelled out, since a voice reads "mg/5 mL" with its slash.
+    amount: amountText(words, amountOf(dose), dose.form),
+    strength: dose.form === 'liquid' ? strengthText(words, dose) : mgText(words, dose.labelMg),
   });
 
 export function sayReadingSaved(words: Words, { name }: Child, reading: Reading, advice: Advice[]): string {

@@ -84,7 +84,7 @@ function keyFacts(
         t('report.lastDose', { medicine: medicineWord(words, medicine) }),
         newest(dosesOf(medicine, doses), timeOf),
         (dose) => [
-          dotted(mgText(words, dose.mg), mgPerKgText(words, dose.mg, child.weightKg)),
+          mgText(words, dose.mg),
           dose.givenAt < illness.from ? format.date(dose.givenAt) : stamp(words, dose.givenAt),
         ],
       ),

@@ -70,6 +70,6 @@ export function checkDose(situation: Situation, proposed: ProposedDose): DoseChe
   return { breaches, level: breaches.length === 0 ? 'clear' : isCalm ? 'amber' : 'red', fullestDay };
 }
 
-/** A reason covers the limits that were on screen when it was given, and no others. */
+/** A reason covers what was on screen when it was given: no other limit, other dose or far larger excess. */
 export const breachKeys = ({ breaches }: DoseCheck): string[] =>
-  breaches.map((breach) => (breach.kind === 'gap' ? `gap:${breach.nearest.id}` : breach.kind));
+  breaches.map((breach) => `${breach.kind}:${breach.kind === 'gap' ? breach.nearest.id : isSlight(breach)}`);

@@ -14,7 +14,7 @@ export const assistant = {
     noDose: 'No {{medicine}} is recorded for {{name}}.',
     cannotRepeat:
       'I have no recent amount of {{medicine}} that I can repeat for {{name}}. Nothing was recorded. Open Feverlight to log it.',
-    doseSaved: 'Logged {{mg}} of {{medicine}} for {{name}}: {{amount}}.',
+    doseSaved: 'Logged {{mg}} of {{medicine}} for {{name}}: {{amount}} of {{strength}}.',
     askTemperature: 'What is {{name}}’s temperature?',
     notANumber: 'I didn’t get that. Say just the number, such as 38 point 5.',
     outOfRange:

@@ -1,8 +1,8 @@
 export const settings = {
   disclaimer: {
     title: 'Not medical advice',
-    tagline: 'Fever and medicine, kept track of at any hour.',
-    intro: 'Feverlight is a tracking tool. It is not medical advice.',
+    tagline: 'Keep track of fever and medicine, at any hour.',
+    intro: 'This is a tracking tool, not medical advice.',
     points: {
       clinician: {
         title: 'Ask a clinician',
@@ -24,7 +24,7 @@ export const settings = {
     accept: 'I understand',
   },
   storage: {
-    title: 'Where should records live?',
+    title: 'One phone or several?',
     body: 'You can change this at any time in Settings.',
     offline: 'Keep offline',
     offlineDetail: 'Everything stays on this phone, and the app sends nothing anywhere.',

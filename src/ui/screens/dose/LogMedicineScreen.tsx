@@ -65,13 +65,14 @@ export const LogMedicineScreen = forRouteChild<RootStackParams['LogMedicine']>(f
         startFolded={!isAboutAmount && !edited && form.amount !== null}
       />
       {isAboutAmount && <DoseBlock form={form} />}
+      {check.level !== 'clear' && <OverrideReason form={form} />}
       <TimeField
         value={values.time}
         storedAt={edited?.givenAt}
         error={form.errorOf('time')}
         onChange={(time) => form.set('time', time)}
       />
-      {check.level !== 'clear' && <OverrideReason form={form} />}
+
       <WeightPrompt child={child} />
       {showNote && (
         <TextField

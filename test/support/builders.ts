@@ -64,3 +64,14 @@ export const aSituation = (fields = {}) => ({
   now: at('10:00'),
   ...fields,
 });
+
+export const LOCALES = {
+  GB: { tag: 'en-GB', region: 'GB', decimalSeparator: '.', temperatureUnit: 'C', uses24HourClock: null },
+  US: { tag: 'en-US', region: 'US', decimalSeparator: '.', temperatureUnit: 'F', uses24HourClock: null },
+  DE: { tag: 'de-DE', region: 'DE', decimalSeparator: ',', temperatureUnit: 'C', uses24HourClock: null },
+};
+
+/** Property tests are seeded, so that a failure comes back on the next run. */
+export const seeded = (numRuns) => ({ seed: 20270111, numRuns });
+
+export const byId = (records) => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));

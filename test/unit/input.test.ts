@@ -1,0 +1,47 @@
+import { parseDecimal } from '../../src/domain/input/decimal';
+import { entryTimeProblem, intendedTime } from '../../src/domain/input/entryTime';
+import { at } from '../support/builders';
+
+test.each([
+  ['12,5', 12.5],
+  ['12.5', 12.5],
+  ['0.5', 0.5],
+  ['0,5', 0.5],
+  [',5', 0.5],
+  ['5.', 5],
+  ['1.875', 1.875],
+  ['1,875', 1.875],
+  [' 38,5\u00a0', 38.5],
+  ['３８．５', 38.5],
+  ['٣٨٫٥', 38.5],
+  ['12,5 KG', 12.5],
+])('"%s" is %d', (text, value) => {
+  expect(parseDecimal(text, /^kg$/i)).toBe(value);
+});
+
+test.each(['', '.', '2,5.1', '1 2', '-5', '1e3', '0x10', '5..', '1/2', '1½', '24 lb', 'Infinity'])(
+  '"%s" is no number of kg',
+  (text) => {
+    expect(parseDecimal(text, /^kg$/i)).toBeNull();
+  },
+);
+
+describe('the time of an entry', () => {
+  test('can be up to 7 days back, and never ahead', () => {
+    const problems = [at('10:01'), at('10:00'), at('10:00', -7), at('09:59', -7)].map((time) =>
+      entryTimeProblem(time, at('10:00')),
+    );
+    expect(problems).toEqual(['future', null, null, 'tooOld']);
+  });
+
+  test('can be corrected however old it is', () => {
+    expect(entryTimeProblem(at('09:00', -40), at('10:00'), at('10:00', -40))).toBeNull();
+  });
+
+  test('is last night when 23:50 is picked at 00:10', () =>
+    expect(intendedTime(at('23:50'), at('00:10'))).toBe(at('23:50', -1)));
+
+  test('is not moved to yesterday by a slip between a.m. and p.m.', () => {
+    expect(intendedTime(at('20:55'), at('09:00'))).toBe(at('20:55'));
+  });
+});

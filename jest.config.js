@@ -9,6 +9,12 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/app/**/*.test.tsx'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/nativeModules.ts'],
+  resolver: 'react-native-worklets/jest/resolver',
+  // Jest loads CommonJS only.
+  moduleNameMapper: {
+    '^lucide-react-native/(.*)': '<rootDir>/node_modules/lucide-react-native/dist/cjs/$1.js',
+  },
 });
 
 module.exports = {

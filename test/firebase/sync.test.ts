@@ -1,0 +1,131 @@
+import { deleteChild, shareChild } from '../../src/data/services/children';
+import { deleteEntry } from '../../src/data/services/entries';
+import { findDoubleDoses } from '../../src/domain/dosing/doubleDose';
+import { badgeFor, blindSpot } from '../../src/domain/family/syncStatus';
+import { settleAll, SyncedPhone } from './SyncedPhone';
+
+let phones, mum, dad, ada;
+beforeEach(async () => {
+  ({ phones, childId: ada } = await SyncedPhone.family(2));
+  [mum, dad] = phones;
+  await settleAll(phones);
+});
+afterEach(() => Promise.all(phones.map((phone) => phone.stop())));
+
+const dosesOn = async (phone) => (await phone.app.overview(ada)).doses;
+
+async function anotherPhone() {
+  phones.push(await new SyncedPhone().launch());
+  return phones.at(-1);
+}
+
+test('a lost reply leaves one dose on each phone, and no double-dose alert', async () => {
+  mum.repliesToLose = 2;
+  await mum.app.dose(ada);
+  await settleAll(phones);
+  expect(mum.repliesToLose).toBe(0);
+  for (const { app } of phones) {
+    const { child, doses } = await app.overview(ada);
+    expect(doses).toMatchObject([{ syncState: 'synced', loggedBy: 'Owner' }]);
+    expect(findDoubleDoses(child, doses, app.store.settings.getState(), Date.now())).toEqual([]);
+  }
+});
+
+test('a delete reaches the server as a marker with no health data', async () => {
+  const { dose } = await mum.app.dose(ada, { note: 'Private' });
+  await settleAll(phones);
+  await mum.app.run(deleteEntry, 'doses', dose.id);
+  await settleAll(phones);
+  const server = await dad.app.sync.connection.open();
+  const marker = await server.fetch(dad.app.store.settings.getState().family.id, 'doses', dose.id);
+  expect(Object.keys(marker).sort()).toEqual(['childId', 'createdBy', 'deleted', 'id', 'updatedAt']);
+  expect(await dosesOn(dad)).toEqual([]);
+});
+
+test('another member’s dose can be neither edited nor deleted', async () => {
+  const { dose } = await mum.app.dose(ada);
+  await settleAll(phones);
+  await expect(dad.app.dose(ada, { id: dose.id })).rejects.toThrow('notYours');
+  await expect(dad.app.run(deleteEntry, 'doses', dose.id)).rejects.toThrow('notYours');
+});
+
+test('a refused row still counts and shows as not sent, and the others get through', async () => {
+  await mum.app.dose(ada, { note: 'x'.repeat(5000) });
+  await mum.app.reading(ada, 39, { note: 'Half an emoji \ud83e' });
+  await settleAll(phones);
+  expect(await dosesOn(mum)).toMatchObject([{ syncState: 'conflict' }]);
+  expect(badgeFor(await mum.app.sync.status())).toBe('notSent');
+  expect(await dad.app.overview(ada)).toMatchObject({ doses: [], readings: [{ valueC: 39 }] });
+});
+
+test('an old backup does not revive a dose that was deleted since', async () => {
+  const { dose } = await mum.app.dose(ada);
+  const backup = await mum.app.export();
+  await mum.app.run(deleteEntry, 'doses', dose.id);
+  await settleAll(phones);
+  const replacement = await anotherPhone();
+  await replacement.app.restore(backup);
+  await replacement.join(dad);
+  await settleAll(phones);
+  expect(await Promise.all(phones.map(dosesOn))).toEqual([[], [], []]);
+});
+
+test('a deleted child is hidden on every phone', async () => {
+  await mum.app.run(deleteChild, ada);
+  await settleAll(phones);
+  expect(await dad.app.overviews()).toEqual([]);
+});
+
+test('switching sync off keeps everything, says so, and catches up when it is on again', async () => {
+  await dad.app.sync.setEnabled(false);
+  await Promise.all([mum.app.dose(ada), dad.app.dose(ada)]);
+  expect(blindSpot((await dad.app.overview(ada)).child, await dad.app.sync.status())).toBe('cutOff');
+  await dad.app.sync.setEnabled(true);
+  await settleAll(phones);
+  expect([await dosesOn(mum), await dosesOn(dad)].map(({ length }) => length)).toEqual([2, 2]);
+});
+
+test('after the owner’s phone is lost, a new family gets a child’s whole history, but only when asked', async () => {
+  await mum.app.dose(ada);
+  await settleAll(phones);
+  await dad.app.family.leave();
+  await dad.createFamily();
+  const replacement = await anotherPhone();
+  await replacement.join(dad);
+  await settleAll(phones);
+  expect(await replacement.app.records()).toEqual({
+    children: [],
+    profileEntries: [],
+    doses: [],
+    readings: [],
+  });
+
+  await dad.app.run(shareChild, ada);
+  await settleAll(phones);
+  expect(await replacement.app.overview(ada)).toMatchObject({
+    child: { weightKg: 25 },
+    doses: [{ loggedBy: 'Owner', createdBy: dad.uid }],
+  });
+});
+
+test('a phone that never heard the reply to its join shares nothing with that family when it creates its own', async () => {
+  const sitter = await anotherPhone();
+  await sitter.app.addChild({ name: 'Zoe' });
+  await sitter.app.sync.setEnabled(true);
+  const { server } = await sitter.app.sync.connection.signIn();
+  await server.joinFamily(mum.app.store.settings.getState().family.inviteCode, null);
+  await sitter.createFamily();
+  await settleAll(phones);
+  expect(await mum.app.overviews()).toHaveLength(1);
+  expect(await sitter.app.overviews()).toMatchObject([{ child: { name: 'Zoe' } }]);
+});
+
+test('a dose that could not be stored on arrival is pulled again, and the phone is unproven meanwhile', async () => {
+  dad.app.world.failOn = /INTO "doses"/;
+  await mum.app.dose(ada);
+  await mum.settle();
+  expect(await dad.app.sync.refresh()).toBe(false);
+  dad.app.world.failOn = null;
+  await dad.settle();
+  expect(await dosesOn(dad)).toHaveLength(1);
+});

@@ -69,7 +69,7 @@ export class SyncedPhone {
     this.link?.cut();
   }
 
-  /** Sends everything and catches up. */
+  /** Sends everything and catches up. Under load the emulator sometimes garbles a stream, which costs an attempt. */
   async settle() {
     for (let attempt = 0; attempt < 10; attempt++) {
       await this.app.sync.refresh();

@@ -11,8 +11,12 @@ export async function breakableLink(isDown) {
     if (isDown()) return socket.destroy();
     sockets.add(socket);
     const emulator = connect({ host: EMULATOR_HOST, port: emulatorPorts().firestore, noDelay: true });
-    pipeline(socket, emulator, socket, () => sockets.delete(socket));
+    pipeline(socket.unref(), emulator.unref(), socket, () => sockets.delete(socket));
   });
   await once(relay.listen(0, EMULATOR_HOST).unref(), 'listening');
-  return { port: relay.address().port, cut: () => sockets.forEach((socket) => socket.destroy()) };
+  return {
+    port: relay.address().port,
+    cut: () => sockets.forEach((socket) => socket.destroy()),
+    silence: () => sockets.forEach((socket) => socket.unpipe()),
+  };
 }

@@ -129,3 +129,18 @@ test('a dose that could not be stored on arrival is pulled again, and the phone 
   await dad.settle();
   expect(await dosesOn(dad)).toHaveLength(1);
 });
+
+test('a link that has died in silence proves nothing, and is replaced', async () => {
+  dad.link.silence();
+  const reply = await dad.app.assistant({
+    id: 'asked',
+    expiresAt: Infinity,
+    command: 'doseStatus',
+    medicine: 'ibuprofen',
+  });
+  expect(reply.speech).toMatch(/^Allowed now.*Last synced/);
+  expect(await dad.app.sync.refresh()).toBe(false);
+  await mum.app.dose(ada);
+  await settleAll(phones);
+  expect(await dosesOn(dad)).toHaveLength(1);
+});

@@ -4,6 +4,8 @@ import {
   collection,
   doc,
   getDocFromServer,
+  getDocsFromServer,
+  limit,
   onSnapshot,
   orderBy,
   query,
@@ -16,18 +18,13 @@ import {
   type DocumentData,
   type DocumentSnapshot,
   type Firestore,
-  type QuerySnapshot,
+  type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 import { FunctionsError, httpsCallable, type Functions } from 'firebase/functions';
 
 import type { Family } from '../../domain/family/family';
-import {
-  SERVER_PROBLEMS,
-  ServerError,
-  type Arrival,
-  type FamilyServer,
-  type SharedDocument,
-} from '../sync/FamilyServer';
+import type { Instant, RecordKind } from '../../domain/records';
+import { SERVER_PROBLEMS, ServerError, type FamilyServer, type SharedDocument } from '../sync/FamilyServer';
 
 export interface FirebaseProject {
   app: FirebaseApp;
@@ -37,6 +34,8 @@ export interface FirebaseProject {
 }
 
 const CALL_TIMEOUT = 20_000;
+/** The SDK goes over a listener's every document on each change, so a long upload would slow as it went. */
+const WATCHED_DOCUMENTS = 20;
 
 function toServerError(error: unknown): ServerError {
   if (error instanceof FunctionsError) {
@@ -70,18 +69,8 @@ const wellFormed = (document: SharedDocument) =>
     ]),
   );
 
-function toArrival(snapshot: QuerySnapshot): Arrival {
-  // This phone's own edits cause the removals: no document is ever deleted by a client.
-  const confirmed = snapshot
-    .docChanges({ includeMetadataChanges: true })
-    .filter((change) => change.type !== 'removed' && !change.doc.metadata.hasPendingWrites)
-    .map((change) => change.doc.data());
-  return {
-    documents: confirmed.map(toDocument),
-    syncedAt: confirmed.reduce((latest: number, { syncedAt }) => Math.max(latest, syncedAt.toMillis()), 0),
-    complete: !snapshot.metadata.fromCache,
-  };
-}
+const confirmedData = (snapshots: QueryDocumentSnapshot[]) =>
+  snapshots.filter(({ metadata }) => !metadata.hasPendingWrites).map((snapshot) => snapshot.data());
 
 export function firebaseServer({ app, auth, functions, openFirestore }: FirebaseProject): FamilyServer {
   // The SDK's own messages can quote a document.
@@ -89,6 +78,12 @@ export function firebaseServer({ app, auth, functions, openFirestore }: Firebase
 
   let firestore = openFirestore();
   const familyDoc = (familyId: string) => doc(firestore, 'families', familyId);
+  const syncedAfter = (familyId: string, kind: RecordKind, after: Instant) =>
+    query(
+      collection(familyDoc(familyId), kind),
+      where('syncedAt', '>', Timestamp.fromMillis(after)),
+      orderBy('syncedAt', 'desc'),
+    );
   const call = <Reply = void>(name: string, data: object) =>
     attempt(
       async () => (await httpsCallable<object, Reply>(functions, name, { timeout: CALL_TIMEOUT })(data)).data,
@@ -133,15 +128,25 @@ export function firebaseServer({ app, auth, functions, openFirestore }: Firebase
         return snapshot.exists() ? toDocument(snapshot.data()) : null;
       }),
 
-    watch: (familyId, kind, syncedAfter, onArrival, onError) =>
+    pull: (familyId, kind, after) =>
+      attempt(async () => {
+        const found = confirmedData((await getDocsFromServer(syncedAfter(familyId, kind, after))).docs);
+        const syncedAt = found.reduce(
+          (latest: number, data) => Math.max(latest, data.syncedAt.toMillis()),
+          0,
+        );
+        return { documents: found.map(toDocument), syncedAt };
+      }),
+
+    watch: (familyId, kind, after, onNews, onError) =>
       onSnapshot(
-        query(
-          collection(familyDoc(familyId), kind),
-          where('syncedAt', '>', Timestamp.fromMillis(syncedAfter)),
-          orderBy('syncedAt'),
-        ),
-        { includeMetadataChanges: true },
-        (snapshot) => onArrival(toArrival(snapshot)),
+        query(syncedAfter(familyId, kind, after), limit(WATCHED_DOCUMENTS)),
+        (snapshot) => {
+          // A removal is only a document leaving the window: no client ever deletes one.
+          const changed = snapshot.docChanges().filter(({ type }) => type !== 'removed');
+          const documents = confirmedData(changed.map((change) => change.doc)).map(toDocument);
+          if (documents.length > 0) onNews({ documents, mayBeMore: documents.length === WATCHED_DOCUMENTS });
+        },
         (error) => onError(toServerError(error)),
       ),
 

@@ -1,6 +1,6 @@
 import type { WeightUnit } from '../../domain/children/weight';
 import type { Caregiver, Family } from '../../domain/family/family';
-import type { Instant, Method, TemperatureUnit } from '../../domain/records';
+import type { Instant, Method, RecordKind, TemperatureUnit } from '../../domain/records';
 import type { Device } from '../device/device';
 import { putRows } from './rows';
 import { settings, type Database } from './schema';
@@ -28,14 +28,14 @@ export interface Settings extends Caregiver {
   /** Children that the caregiver chose not to share with this family. */
   keptLocalIds: string[];
   /** On the server's clock. This phone holds all that was synced before it. */
-  pulledUntil: Instant;
+  pulledUntil: Record<RecordKind, Instant>;
   lastSyncedAt: Instant | null;
 }
 
 export const NO_FAMILY = {
   family: null,
   keptLocalIds: [],
-  pulledUntil: 0,
+  pulledUntil: { children: 0, profileEntries: 0, doses: 0, readings: 0 },
   lastSyncedAt: null,
 } satisfies Partial<Settings>;
 

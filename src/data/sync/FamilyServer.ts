@@ -11,13 +11,20 @@ export type LiveDocument = { [Kind in RecordKind]: Omit<RecordTypes[Kind], 'sync
 
 export type SharedDocument = LiveDocument | DeleteMarker;
 
-export interface Arrival {
+interface Pulled {
   documents: SharedDocument[];
   /** The latest `syncedAt` among them, on the server's clock. */
   syncedAt: Instant;
-  /** False until the server has sent all that the query matches. */
-  complete: boolean;
 }
+
+export interface News {
+  documents: SharedDocument[];
+  /** A watch sees only the latest few documents, and all of those are new. */
+  mayBeMore: boolean;
+}
+
+/** After this long with no answer, the link is taken for dead. */
+export const ANSWER_TIMEOUT = 15_000;
 
 export const SERVER_PROBLEMS = [
   'unreachable',
@@ -69,11 +76,12 @@ export interface FamilyServer {
   watchFamily(familyId: string, onFamily: (family: Family) => void, onError: OnError): void;
 
   fetch(familyId: string, kind: RecordKind, id: string): Promise<SharedDocument | null>;
+  pull(familyId: string, kind: RecordKind, syncedAfter: Instant): Promise<Pulled>;
   watch(
     familyId: string,
     kind: RecordKind,
     syncedAfter: Instant,
-    onArrival: (arrival: Arrival) => void,
+    onNews: (news: News) => void,
     onError: OnError,
   ): void;
   /** Offline, this waits until the link is back. */

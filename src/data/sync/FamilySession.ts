@@ -1,72 +1,81 @@
 import type { Family } from '../../domain/family/family';
 import { RECORD_KINDS, type Instant, type RecordKind } from '../../domain/records';
 import { MINUTE } from '../../domain/time';
-import { coalesced, within } from '../async';
-import type { Settings } from '../store/settings';
+import { coalesced } from '../async';
 import type { Store } from '../store/store';
-import type { Arrival, FamilyLink } from './FamilyServer';
+import type { Transaction } from '../store/Transaction';
+import type { FamilyLink, News } from './FamilyServer';
 import { applyIncoming } from './incoming';
 import { nextBatch, retryRefused } from './outbox';
 import { sendBatch } from './outgoing';
 
 /** A write can commit a little after the time that it was stamped with. */
 const PULL_OVERLAP = 2 * MINUTE;
-const PROBE_TIMEOUT = 15_000;
 
 interface SessionEvents {
   onSent(): void;
-  /** A listener or a local write failed, so the session can no longer vouch for what it has pulled. */
+  /** More arrived at once than a listener carries. The next pull brings the rest. */
+  onBehind(): void;
+  /** A listener failed, or what it brought could not be stored. */
   onBroken(error: unknown): void;
 }
 
-/** Listens to one family and sends to it, until it is stopped. */
+function advanceCursor(tx: Transaction, kind: RecordKind, to: Instant) {
+  const { pulledUntil } = tx.settings;
+  if (to > pulledUntil[kind]) return tx.changeSettings({ pulledUntil: { ...pulledUntil, [kind]: to } });
+}
+
+/** Pulls from one family and sends to it, until it is stopped. Listeners only make that quicker. */
 export class FamilySession {
   private readonly interruptions = new Set<() => void>();
-  private readonly firstPull: Promise<unknown>;
-  private applied: Promise<unknown>;
-  /** The latest moment that the server's clock is known to have reached. */
-  private serverReached: Instant;
+  private hasPulled = false;
+  private watching = false;
   private stopped = false;
 
   constructor(
     private readonly store: Store,
     private readonly link: FamilyLink,
     private readonly events: SessionEvents,
-  ) {
-    const { server, familyId } = link;
-    this.serverReached = store.settings.getState().pulledUntil;
-    this.applied = store.write(retryRefused);
-    const since = Math.max(0, this.serverReached - PULL_OVERLAP);
-    this.firstPull = Promise.all(RECORD_KINDS.map((kind) => this.listen(kind, since)));
-    // The record listeners notice a removal late. The family's own document is refused at once.
-    const onFamily = (family: Family) => void this.remember({ family }).catch(events.onBroken);
-    server.watchFamily(familyId, onFamily, events.onBroken);
-  }
+  ) {}
 
-  /** Resolves once this phone holds everything that the server held when it was called. */
+  /**
+   * Resolves once this phone holds everything that the server held when it was called.
+   * Only this proves it: on a link that has died in silence, the listeners still look healthy.
+   */
   async catchUp(): Promise<void> {
-    await this.unlessStopped(this.firstPull);
-    const { now, newId } = this.store.device;
-    const proof = { lastSyncedAt: now(), pulledUntil: this.serverReached };
-    // On a dead link the listeners stay silent and look healthy. A read that no cache can answer does not.
-    const probe = this.link.server.fetch(this.link.familyId, 'doses', newId());
-    await within(PROBE_TIMEOUT, this.unlessStopped(probe));
-    await this.unlessStopped(this.applied);
-    await this.remember(proof);
+    const { server, familyId } = this.link;
+    const { pulledUntil } = this.store.settings.getState();
+    const startedAt = this.store.device.now();
+    const pull = async (kind: RecordKind) => ({
+      kind,
+      ...(await server.pull(familyId, kind, Math.max(0, pulledUntil[kind] - PULL_OVERLAP))),
+    });
+    const pulled = await this.unlessStopped(Promise.all(RECORD_KINDS.map(pull)));
+    await this.write(async (tx) => {
+      if (!this.hasPulled) await retryRefused(tx);
+      for (const { kind, documents, syncedAt } of pulled) {
+        await applyIncoming(tx, this.link, kind, documents);
+        await advanceCursor(tx, kind, syncedAt);
+      }
+      await tx.changeSettings({ lastSyncedAt: startedAt });
+    });
+    if (!this.hasPulled) this.watchFamily();
+    this.hasPulled = true;
   }
 
-  /** Lets the cursor pass a bulk upload that nothing newer has followed. */
-  noteServerTime(at: Instant): void {
-    this.serverReached = Math.max(this.serverReached, at);
+  /** Takes a server time from before the last pull, so that the cursors pass an upload that nothing has followed. */
+  notePulledUntil(serverTime: Instant): Promise<void> {
+    return this.write(async (tx) => {
+      for (const kind of RECORD_KINDS) await advanceCursor(tx, kind, serverTime);
+    });
   }
 
-  /** Sends until the outbox is empty. It waits for the first pull, which shows what the server lacks. */
+  /** Sends until the outbox is empty, but never before a pull has shown what the server lacks. */
   readonly push = coalesced(async () => {
-    await this.unlessStopped(this.firstPull.then(() => this.applied));
-    for (;;) {
-      const batch = await this.unlessStopped(this.store.write((tx) => nextBatch(tx, this.link)));
-      if (!batch) return;
-      await this.unlessStopped(sendBatch(this.store, this.link, batch));
+    while (this.hasPulled) {
+      const batch = await this.write((tx) => nextBatch(tx, this.link));
+      if (!batch) return this.watchRecords();
+      await this.unlessStopped(sendBatch(this.write, this.link, batch));
       this.events.onSent();
     }
   });
@@ -77,27 +86,38 @@ export class FamilySession {
     this.link.server.reconnect();
   }
 
-  private listen(kind: RecordKind, since: Instant): Promise<void> {
-    return new Promise((pulled) => {
-      const onArrival = ({ documents, syncedAt, complete }: Arrival) => {
-        if (documents.length > 0) {
-          this.applied = this.applied.then(() =>
-            this.store.write((tx) => applyIncoming(tx, this.link, kind, documents)),
-          );
-          this.applied.catch(this.events.onBroken);
-          this.noteServerTime(syncedAt);
-        }
-        if (complete) pulled();
+  /** Starts once the outbox is empty, so that a first upload is not echoed back record by record. */
+  private watchRecords(): void {
+    if (this.watching) return;
+    this.watching = true;
+    const { server, familyId } = this.link;
+    const { onBehind, onBroken } = this.events;
+    const { pulledUntil } = this.store.settings.getState();
+    for (const kind of RECORD_KINDS) {
+      const onNews = ({ documents, mayBeMore }: News) => {
+        if (mayBeMore) onBehind();
+        this.write((tx) => applyIncoming(tx, this.link, kind, documents)).catch(onBroken);
       };
-      this.link.server.watch(this.link.familyId, kind, since, onArrival, this.events.onBroken);
-    });
+      server.watch(familyId, kind, pulledUntil[kind], onNews, onBroken);
+    }
   }
 
-  private remember(changes: Partial<Settings>): Promise<void> {
-    return this.store.write(async (tx) => {
-      if (!this.stopped) await tx.changeSettings(changes);
-    });
+  /** The record listeners notice a removal late. The family's own document is refused at once. */
+  private watchFamily(): void {
+    const { onBroken } = this.events;
+    const onFamily = (family: Family) => this.write((tx) => tx.changeSettings({ family })).catch(onBroken);
+    this.link.server.watchFamily(this.link.familyId, onFamily, onBroken);
   }
+
+  /** Nothing of this family may be stored once the phone has left it or been erased. */
+  private readonly write: Store['write'] = (work) =>
+    this.unlessStopped(
+      this.store.write((tx) => {
+        if (this.stopped || tx.settings.family?.id !== this.link.familyId)
+          throw new Error('The session has stopped');
+        return work(tx);
+      }),
+    );
 
   /** Work on a closed connection never settles, and would hold up whoever waits for it. */
   private unlessStopped<Result>(work: Promise<Result>): Promise<Result> {

@@ -4,7 +4,7 @@ import { MINUTE } from '../../domain/time';
 import { coalesced, createSignal, within } from '../async';
 import type { Store } from '../store/store';
 import { Connection } from './Connection';
-import { problemOf, type FamilyServer } from './FamilyServer';
+import { ANSWER_TIMEOUT, problemOf, type FamilyServer } from './FamilyServer';
 import { FamilySession } from './FamilySession';
 import { countUnsent } from './outbox';
 
@@ -71,6 +71,7 @@ export class SyncEngine {
   setOnline(online: boolean): void {
     if (online === this.online) return;
     this.online = online;
+    this.failures = 0;
     this.doubt();
     if (online) void this.refresh();
   }
@@ -115,12 +116,7 @@ export class SyncEngine {
       const { server, uid } = await this.connection.signIn();
       if (this.pausedBy === 'signIn') this.pausedBy = null;
       session = this.session ??= this.startSession(server, uid);
-      if (session) {
-        void this.checkClock(server, session);
-        void this.push();
-        await session.catchUp();
-        this.caughtUp = this.session === session;
-      }
+      if (session) await this.catchUp(server, session);
       this.pausedBy = null;
       this.failures = 0;
       this.checkAgain();
@@ -128,6 +124,18 @@ export class SyncEngine {
       await this.recover(error, session);
     }
   });
+
+  private async catchUp(server: FamilyServer, session: FamilySession): Promise<void> {
+    // Not awaited: a Cloud Function's cold start must not hold up the pull.
+    const serverTime = this.checkClock(server);
+    // Patience grows with each failure, so that a long history gets through a slow link in the end.
+    await within(ANSWER_TIMEOUT * 2 ** Math.min(this.failures, 5), session.catchUp());
+    this.caughtUp = this.session === session;
+    void this.push();
+    serverTime
+      .then((at) => (at === null ? undefined : session.notePulledUntil(at)))
+      .catch((error) => this.recover(error, session));
+  }
 
   private startSession(server: FamilyServer, uid: string): FamilySession | null {
     const { family } = this.store.settings.getState();
@@ -137,11 +145,11 @@ export class SyncEngine {
       { server, uid, familyId: family.id },
       {
         onSent: () => this.statusChanged.emit(),
-        onBroken: (error) => {
-          if (this.session !== session) return;
-          this.endSession();
-          void this.recover(error, null);
+        onBehind: () => {
+          this.doubt();
+          this.checkAgain(FIRST_RETRY);
         },
+        onBroken: (error) => void this.recover(error, session),
       },
     );
     return session;
@@ -150,13 +158,10 @@ export class SyncEngine {
   private async recover(error: unknown, failed: FamilySession | null): Promise<void> {
     if (failed && failed !== this.session) return;
     this.failures += 1;
-    this.doubt();
+    this.endSession();
     const problem = problemOf(error);
     if (problem === 'signed-out') this.pausedBy = 'signIn';
-    if (problem === 'denied') {
-      this.endSession();
-      this.pausedBy = await this.causeOfRefusal();
-    }
+    if (problem === 'denied') this.pausedBy = await this.causeOfRefusal();
     this.checkAgain();
   }
 
@@ -164,27 +169,28 @@ export class SyncEngine {
     const { family } = this.store.settings.getState();
     if (!family) return null;
     const membership = this.connection.open().then((server) => server.fetchFamily(family.id));
-    return (await within(MINUTE, membership).catch(problemOf)) === 'denied' ? 'removed' : 'refused';
+    return (await within(ANSWER_TIMEOUT, membership).catch(problemOf)) === 'denied' ? 'removed' : 'refused';
   }
 
-  private checkAgain(): void {
+  private checkAgain(atLatest = MINUTE): void {
     this.statusChanged.emit();
     clearTimeout(this.timer);
     if (!this.enabled || !this.active) return;
     const backOff = this.online && this.failures > 0 ? FIRST_RETRY * 2 ** (this.failures - 1) : MINUTE;
-    this.timer = setTimeout(() => void this.refresh(), Math.min(backOff, MINUTE));
+    this.timer = setTimeout(() => void this.refresh(), Math.min(backOff, atLatest));
   }
 
-  private async checkClock(server: FamilyServer, session: FamilySession): Promise<void> {
+  /** Now and then, resolves to a time that the server's clock had reached when this was called. */
+  private async checkClock(server: FamilyServer): Promise<Instant | null> {
     const { now } = this.store.device;
     const askedAt = now();
-    if (Math.abs(askedAt - this.clock.checkedAt) < CLOCK_CHECK_EVERY) return;
+    if (Math.abs(askedAt - this.clock.checkedAt) < CLOCK_CHECK_EVERY) return null;
     const serverTime = await server.time().catch(() => null);
+    const took = Math.abs(now() - askedAt);
     // A slow answer, as when the app was suspended meanwhile, says nothing of the clock.
-    if (serverTime === null || Math.abs(now() - askedAt) > MINUTE) return;
-    session.noteServerTime(serverTime);
+    if (serverTime === null || took > MINUTE) return null;
     this.clock = { error: now() - serverTime, checkedAt: askedAt };
-    // Only a proof that starts after this moment can move the cursor up to it.
-    await this.check();
+    this.statusChanged.emit();
+    return serverTime - took;
   }
 }

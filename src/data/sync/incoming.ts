@@ -20,7 +20,7 @@ export async function applyIncoming(
   kind: RecordKind,
   documents: SharedDocument[],
 ) {
-  if (tx.settings.family?.id !== link.familyId) return;
+  if (documents.length === 0) return;
   const ids = documents.map(({ id }) => id);
   const local = new Map((await selectByIds(tx.db, kind, ids)).map((record) => [record.id, record]));
 

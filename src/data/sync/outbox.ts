@@ -63,7 +63,6 @@ export interface Batch {
 
 /** The next rows to send: children first, and the most recent of each kind. */
 export async function nextBatch(tx: Transaction, { familyId, uid }: FamilyLink): Promise<Batch | null> {
-  if (tx.settings.family?.id !== familyId) return null;
   await shareDuplicates(tx, familyId);
   const children = await selectRecords(tx.db, 'children');
   for (const kind of RECORD_KINDS) {

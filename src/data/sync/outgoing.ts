@@ -1,5 +1,6 @@
+import { within } from '../async';
 import type { Store } from '../store/store';
-import { problemOf, type FamilyLink, type SharedDocument } from './FamilyServer';
+import { ANSWER_TIMEOUT, problemOf, type FamilyLink, type SharedDocument } from './FamilyServer';
 import { applyIncoming } from './incoming';
 import { markSent, type Batch } from './outbox';
 
@@ -14,15 +15,19 @@ function toDocument({ syncState, ...record }: Row): SharedDocument {
 }
 
 /** One write a record, because one refused record would fail a whole batch. */
-export async function sendBatch(store: Store, link: FamilyLink, { kind, rows }: Batch): Promise<void> {
+export async function sendBatch(
+  write: Store['write'],
+  link: FamilyLink,
+  { kind, rows }: Batch,
+): Promise<void> {
   const { server, familyId } = link;
   const waiting = [...rows];
   const sent: Row[] = [];
 
   async function settleRefusal(row: Row) {
     // Refused in its turn if this phone is no longer a member, which ends the session.
-    const serverCopy = await server.fetch(familyId, kind, row.id);
-    await store.write(async (tx) => {
+    const serverCopy = await within(ANSWER_TIMEOUT, server.fetch(familyId, kind, row.id));
+    await write(async (tx) => {
       await markSent(tx, { kind, rows: [row] }, 'conflict');
       if (serverCopy) await applyIncoming(tx, link, kind, [serverCopy]);
       tx.recordsChanged = true;
@@ -32,7 +37,7 @@ export async function sendBatch(store: Store, link: FamilyLink, { kind, rows }: 
   async function sendInTurn() {
     for (let row = waiting.shift(); row; row = waiting.shift()) {
       try {
-        await server.send(familyId, kind, toDocument(row));
+        await within(ANSWER_TIMEOUT, server.send(familyId, kind, toDocument(row)));
         sent.push(row);
       } catch (error) {
         if (problemOf(error) !== 'denied') throw error;
@@ -42,9 +47,7 @@ export async function sendBatch(store: Store, link: FamilyLink, { kind, rows }: 
   }
 
   const lanes = await Promise.allSettled(Array.from({ length: IN_FLIGHT }, sendInTurn));
-  await store.write(async (tx) => {
-    if (tx.settings.family?.id === familyId) await markSent(tx, { kind, rows: sent }, 'synced');
-  });
+  await write((tx) => markSent(tx, { kind, rows: sent }, 'synced'));
   const failure = lanes.find((lane) => lane.status === 'rejected');
   if (failure) throw failure.reason;
 }

@@ -1,10 +1,10 @@
 import { parseISO } from 'date-fns/parseISO';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { isCalendarDate } from '../children/age';
 import { WEIGHT_RANGE_KG } from '../children/weight';
-import { mgIn } from '../dosing/amount';
-import { labelFor, mgPerMl, type Strength } from '../dosing/strength';
+import { measuresOf } from '../dosing/amount';
+import { labelFor, type Strength } from '../dosing/strength';
 import { roundTo } from '../input/decimal';
 import { characterCount } from '../input/text';
 import {
@@ -26,29 +26,39 @@ export const FORMAT_VERSION = 1;
 const HAS_ZONE = /[T ][\d:.,]+(Z|[+-]\d\d(:?\d\d)?)$/;
 const DATE_ONLY = /^(\d{4})-?(\d\d)-?(\d\d)([T ][0:.+]+Z?)?$/;
 
-const instant = z
-  .string()
-  .transform((text) => text.trim().toUpperCase())
-  .transform((text) => (HAS_ZONE.test(text) ? parseISO(text).getTime() : NaN))
-  .refine((at) => at >= 0);
+const instant = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toUpperCase(),
+  v.regex(HAS_ZONE),
+  v.transform((text) => parseISO(text).getTime()),
+  v.minValue(0),
+);
 
-const calendarDate = z
-  .string()
-  .transform((text) => text.trim().replace(DATE_ONLY, '$1-$2-$3'))
-  .refine(isCalendarDate);
+const calendarDate = v.pipe(
+  v.string(),
+  v.transform((text) => text.trim().replace(DATE_ONLY, '$1-$2-$3')),
+  v.check(isCalendarDate),
+);
 
-const orNull = <Value>(schema: z.ZodType<Value>) => schema.nullable().default(null);
-const text = (most: number) => z.string().refine((value) => characterCount(value) <= most);
-const id = z.string().regex(/^[\w-]{1,64}$/);
-const quantity = z.number().min(0.001).max(1e7);
-const weightKg = orNull(z.number().min(WEIGHT_RANGE_KG.min).max(WEIGHT_RANGE_KG.max));
-const medicine = z.enum(MEDICINES);
+const orNull = <Schema extends v.GenericSchema>(schema: Schema) => v.nullish(schema, null);
+const between = ({ min, max }: { min: number; max: number }) =>
+  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+const text = (most: number) =>
+  v.pipe(
+    v.string(),
+    v.check((value) => characterCount(value) <= most),
+  );
+const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
+const quantity = orNull(between({ min: 0.001, max: 1e7 }));
+const weightKg = orNull(between(WEIGHT_RANGE_KG));
+const medicine = v.picklist(MEDICINES);
 
 const stored = {
   id,
-  createdBy: z.string().default('backup'),
+  createdBy: v.nullish(v.string(), 'backup'),
   updatedAt: instant,
-  deleted: z.boolean().default(false),
+  deleted: v.nullish(v.boolean(), false),
 };
 const logged = {
   ...stored,
@@ -56,16 +66,7 @@ const logged = {
   note: orNull(text(MAX_LENGTH.note)),
   loggedBy: orNull(text(MAX_LENGTH.name)),
 };
-const label = {
-  form: z.enum(DOSE_FORMS).default('liquid'),
-  labelMg: orNull(quantity),
-  labelMl: orNull(quantity),
-};
-
-function refuse(context: z.RefinementCtx, field: string) {
-  context.addIssue({ code: 'custom', path: [field] });
-  return z.NEVER;
-}
+const label = { form: v.nullish(v.picklist(DOSE_FORMS), 'liquid'), labelMg: quantity, labelMl: quantity };
 
 type Labelled = Omit<Strength, 'labelMg'> & { labelMg: number | null; medicine: Medicine };
 
@@ -78,92 +79,114 @@ function strengthFrom(
   return perMl ? labelFor(name, perMl) : null;
 }
 
-const child = z.object({
+/** `complete` returns the finished record, or the name of a field that the others rule out. */
+const reconcile = <Fields extends Record<string, unknown>, Finished extends object>(
+  complete: (fields: Fields) => Finished | string,
+) =>
+  v.rawTransform<Fields, Finished>(({ dataset: { value: input }, addIssue, NEVER }) => {
+    const result = complete(input);
+    if (typeof result !== 'string') return result;
+    addIssue({ path: [{ type: 'object', origin: 'value', input, key: result, value: input[result] }] });
+    return NEVER;
+  });
+
+const child = v.object({
   ...stored,
   familyId: orNull(id),
-  name: text(MAX_LENGTH.name).refine((name) => name.trim() !== ''),
+  name: v.pipe(text(MAX_LENGTH.name), v.trim(), v.nonEmpty()),
   birthDate: calendarDate,
   weightKg,
-  colour: orNull(z.int().min(0).lt(CHILD_COLOUR_COUNT)),
+  colour: orNull(v.pipe(between({ min: 0, max: CHILD_COLOUR_COUNT - 1 }), v.integer())),
   mergedInto: orNull(id),
   createdAt: instant,
 });
 
-const profileEntry = z
-  .object({
+const profileEntry = v.pipe(
+  v.object({
     ...stored,
     childId: id,
-    kind: z.enum(PROFILE_ENTRY_KINDS),
+    kind: v.picklist(PROFILE_ENTRY_KINDS),
     recordedAt: instant,
     weightKg,
     medicine: orNull(medicine),
     reason: orNull(text(MAX_LENGTH.reason)),
-  })
-  .refine((entry) => (entry.kind === 'weight') === (entry.weightKg !== null), { path: ['weightKg'] })
-  .refine((entry) => entry.kind.startsWith('avoid') === (entry.medicine !== null), { path: ['medicine'] });
+  }),
+  reconcile((entry) => {
+    if ((entry.kind === 'weight') !== (entry.weightKg !== null)) return 'weightKg';
+    return entry.kind.startsWith('avoid') === (entry.medicine !== null) ? entry : 'medicine';
+  }),
+);
 
-const reading = z
-  .object({
+const reading = v.pipe(
+  v.object({
     ...logged,
-    valueC: z.number().min(READING_RANGE_C.min).max(READING_RANGE_C.max),
-    typedValue: orNull(z.number()),
-    typedUnit: orNull(z.enum(TEMPERATURE_UNITS)),
-    method: z.enum(METHODS),
+    valueC: between(READING_RANGE_C),
+    typedValue: orNull(v.number()),
+    typedUnit: orNull(v.picklist(TEMPERATURE_UNITS)),
+    method: v.picklist(METHODS),
     takenAt: instant,
-  })
-  .transform((fields, context) => {
+  }),
+  reconcile((fields) => {
     const temperature = temperatureOf(fields.typedValue ?? fields.valueC, fields.typedUnit ?? 'C');
-    if (temperature?.valueC !== roundTo(fields.valueC, 1)) return refuse(context, 'typedValue');
-    return { ...fields, ...temperature };
-  });
+    return temperature?.valueC === roundTo(fields.valueC, 1) ? { ...fields, ...temperature } : 'typedValue';
+  }),
+);
 
-const MG_ROUNDING = 1;
+/** How far a stated mg or mg/mL may lie from what the label and the amount give. */
+const ROUNDING = 1;
 
-const dose = z
-  .object({
+const dose = v.pipe(
+  v.object({
     ...logged,
     ...label,
     medicine,
-    strengthMgPerMl: orNull(quantity),
-    volumeMl: orNull(quantity),
-    pieces: orNull(quantity),
-    mg: orNull(quantity),
-    givenAt: instant.transform(floorToMinute),
+    strengthMgPerMl: quantity,
+    volumeMl: quantity,
+    pieces: quantity,
+    mg: quantity,
+    givenAt: v.pipe(instant, v.transform(floorToMinute)),
     overrideReason: orNull(text(MAX_LENGTH.reason)),
-  })
-  .transform((fields, context) => {
+  }),
+  reconcile((fields) => {
     const strength = strengthFrom(fields, fields.strengthMgPerMl);
-    if (!strength) return refuse(context, 'strengthMgPerMl');
+    if (!strength) return 'strengthMgPerMl';
     const measure = fields.form === 'liquid' ? 'volumeMl' : 'pieces';
     const amount = fields[measure];
-    if (!amount) return refuse(context, measure);
-    const computedMg = mgIn(amount, strength);
-    const mg = fields.mg ?? computedMg;
-    if (Math.abs(mg - computedMg) > MG_ROUNDING) return refuse(context, 'mg');
-    const amounts = { volumeMl: null, pieces: null, [measure]: amount };
-    return { ...fields, ...strength, ...amounts, strengthMgPerMl: mgPerMl(strength), mg };
-  });
+    if (!amount) return measure;
+    const computed = measuresOf(amount, strength);
+    const disagrees = (field: 'mg' | 'strengthMgPerMl') =>
+      fields[field] !== null && Math.abs(fields[field] - (computed[field] ?? 0)) > ROUNDING;
+    return (
+      (['strengthMgPerMl', 'mg'] as const).find(disagrees) ?? {
+        ...fields,
+        ...computed,
+        mg: fields.mg ?? computed.mg,
+      }
+    );
+  }),
+);
 
-const medicineSetting = z
-  .object({
+const medicineSetting = v.pipe(
+  v.object({
     ...label,
     childId: id,
     medicine,
-    lastStrengthMgPerMl: orNull(quantity),
-    lastVolumeMl: orNull(quantity),
-    updatedAt: instant.default(0),
-  })
-  .transform(({ lastStrengthMgPerMl, ...fields }) => {
+    lastStrengthMgPerMl: quantity,
+    lastVolumeMl: quantity,
+    updatedAt: orNull(instant),
+  }),
+  v.transform(({ lastStrengthMgPerMl, ...fields }) => {
     const strength = strengthFrom(fields, lastStrengthMgPerMl);
-    return strength && { ...fields, ...strength };
-  });
+    return strength && { ...fields, ...strength, updatedAt: fields.updatedAt ?? 0 };
+  }),
+);
 
 /** docs/export-format.md describes this for people. */
-export const backupFile = z.object({
+export const backupFile = v.object({
   exportedAt: instant,
-  children: z.array(child),
-  profileEntries: z.array(profileEntry).default([]),
-  readings: z.array(reading),
-  doses: z.array(dose),
-  medicineSettings: z.array(medicineSetting).default([]),
+  children: v.array(child),
+  profileEntries: v.nullish(v.array(profileEntry), []),
+  readings: v.array(reading),
+  doses: v.array(dose),
+  medicineSettings: v.nullish(v.array(medicineSetting), []),
 });

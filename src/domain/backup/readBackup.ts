@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as v from 'valibot';
 
 import { buildProfiles, findProfile } from '../children/profile';
 import {
@@ -21,7 +21,7 @@ export type BackupProblem =
   | { cause: 'tooLarge' | 'empty' | 'cutOff' | 'notJson' | 'foreign' | 'newer' }
   | { cause: 'damaged'; field: string };
 
-type FileContents = z.output<typeof backupFile>;
+type FileContents = v.InferOutput<typeof backupFile>;
 
 /** Of two rows with one id, the newer stands. */
 function toRecords<Row extends Omit<StoredRecord, 'syncState'>>(rows: Row[]) {
@@ -73,7 +73,7 @@ function whyNotJson(text: string): BackupProblem {
   return { cause: isClosed ? 'notJson' : 'cutOff' };
 }
 
-const damagedAt = (path: PropertyKey[]): BackupProblem => ({
+const damagedAt = (path: unknown[]): BackupProblem => ({
   cause: 'damaged',
   field: path.map((step) => (typeof step === 'number' ? `#${step + 1}` : String(step))).join(' › '),
 });
@@ -92,13 +92,13 @@ export function readBackup(fileText: string): Backup | BackupProblem {
     return { cause: 'newer' };
   if (json?.formatVersion !== FORMAT_VERSION || !json.children) return { cause: 'foreign' };
 
-  const parsed = backupFile.safeParse(json);
-  if (!parsed.success) return damagedAt(parsed.error.issues[0]?.path ?? []);
+  const parsed = v.safeParse(backupFile, json, { abortEarly: true });
+  if (!parsed.success) return damagedAt(parsed.issues[0].path?.map(({ key }) => key) ?? []);
 
-  const childIds = new Set(parsed.data.children.map(({ id }) => id));
+  const childIds = new Set(parsed.output.children.map(({ id }) => id));
   for (const kind of ENTRY_KINDS) {
-    const orphan = parsed.data[kind].findIndex(({ childId }) => !childIds.has(childId));
+    const orphan = parsed.output[kind].findIndex(({ childId }) => !childIds.has(childId));
     if (orphan >= 0) return damagedAt([kind, orphan, 'childId']);
   }
-  return toBackup(parsed.data);
+  return toBackup(parsed.output);
 }

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import {
@@ -9,7 +9,7 @@ import {
   type Path,
   type PathValue,
 } from 'react-hook-form';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { characterCount } from '../../domain/input/text';
 import type { Words } from '../../i18n/words';
@@ -25,6 +25,20 @@ export function lengthProblem({ t }: Words, text: string, most: number): string 
   return length > most ? t('form.tooLong', { most, length }) : null;
 }
 
+/** The rules live in the domain's parsers, which the assistant uses too. This only hands on their verdicts. */
+const schemaOf = <Values extends FieldValues>(findProblems: (values: Values) => FieldProblems<Values>) =>
+  v.pipe(
+    v.custom<Values>(() => true),
+    v.rawCheck(({ dataset, addIssue }) => {
+      if (!dataset.typed) return;
+      const input = dataset.value;
+      for (const [key, message] of Object.entries(findProblems(input))) {
+        if (message)
+          addIssue({ message, path: [{ type: 'object', origin: 'value', input, key, value: input[key] }] });
+      }
+    }),
+  );
+
 /** A form that fills a screen. It saves once however often Save is tapped, and asks before dropping what was typed. */
 export function useFormScreen<Values extends FieldValues>(
   initial: Values,
@@ -36,14 +50,9 @@ export function useFormScreen<Values extends FieldValues>(
   const task = useTask();
   const finished = useRef(false);
 
-  const schema = z.custom<Values>().superRefine((values, context) => {
-    for (const [field, message] of Object.entries(findProblems(values))) {
-      if (message) context.addIssue({ code: 'custom', path: [field], message });
-    }
-  });
   const { control, formState, handleSubmit, setValue, setError } = useForm<Values, unknown, Values>({
     defaultValues: initial as DefaultValues<Values>,
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schemaOf(findProblems)),
   });
 
   usePreventRemove(formState.isDirty, async ({ data }) => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { AssistantRequest } from '../../src/data/assistant/assistant';
 import type { Services } from '../../src/data/openServices';
 import { movableNow } from '../standIns/clock';
 
@@ -22,20 +23,30 @@ function recognise(phrase: string) {
   return { command: 'doseStatus', medicine };
 }
 
+async function send({ assistant }: Services, request: Omit<AssistantRequest, 'id' | 'expiresAt'>) {
+  const start = performance.now();
+  const reply = await assistant({
+    ...request,
+    id: crypto.randomUUID(),
+    expiresAt: movableNow() + REQUEST_LIFETIME,
+  });
+  return { ...reply, took: performance.now() - start };
+}
+
 export function AssistantPanel({ services }: { services(): Promise<Services> }) {
-  const [exchange, setExchange] = useState<{ said: string; speech: string; waitingCommand: string | null }>();
+  const [exchange, setExchange] = useState<{
+    said: string;
+    speech: string;
+    waitingCommand: string | null;
+    took?: number;
+  }>();
   const waitingCommand = exchange?.waitingCommand;
 
   async function say(said: string, { isAnswer = false } = {}) {
     const request = isAnswer && waitingCommand ? { command: waitingCommand, answer: said } : recognise(said);
     setExchange({ said, speech: '…', waitingCommand: null });
-    const { assistant } = await services();
-    const reply = await assistant({
-      ...request,
-      id: crypto.randomUUID(),
-      expiresAt: movableNow() + REQUEST_LIFETIME,
-    });
-    setExchange({ said, speech: reply.speech, waitingCommand: reply.needsAnswer ? request.command : null });
+    const { speech, needsAnswer, took } = await send(await services(), request);
+    setExchange({ said, speech, took, waitingCommand: needsAnswer ? request.command : null });
   }
 
   return (
@@ -57,7 +68,12 @@ export function AssistantPanel({ services }: { services(): Promise<Services> }) 
       </form>
       {exchange && (
         <>
-          <p>“{exchange.said}”</p>
+          <p>
+            “{exchange.said}”{' '}
+            {exchange.took !== undefined && (
+              <small data-testid="assistant-time">{exchange.took.toFixed(1)} ms</small>
+            )}
+          </p>
           <p data-testid="assistant-reply">
             <b>{exchange.speech}</b>
           </p>

@@ -180,7 +180,7 @@ describe('version 1 files, which every release must open', () => {
     const empty = await testPhone();
     await empty.restore(fixture('version-1-export.json').toString());
     expect(JSON.parse(await empty.export())).toMatchObject(exported());
-    expect((await empty.status(exported().children[0].id)).wait).toEqual({
+    expect((await empty.status(exported().children.find(({ name }) => name === 'Ada').id)).wait).toEqual({
       until: at('13:00'),
       heldBy: 'gap',
     });

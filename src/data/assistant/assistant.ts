@@ -50,9 +50,13 @@ export function createAssistant({ store, words, sync, rebuildReminders }: Depend
   ): Promise<AssistantReply> {
     const [catchUp] = await briefly(sync.refresh());
     const { speech, child, saved } = await store.write(async (tx) => {
-      const profile = await requireChild(tx, childId);
+      const [profile, ...recorded] = await Promise.all([
+        requireChild(tx, childId),
+        selectById(tx.db, 'doses', id),
+        selectById(tx.db, 'readings', id),
+      ]);
+      const isRepeat = recorded.some(Boolean);
       const [overview] = await loadOverviews(tx.db, [profile], tx.now);
-      const isRepeat = (await selectById(tx.db, 'doses', id)) ?? (await selectById(tx.db, 'readings', id));
       let reply: string = t(isRepeat ? 'assistant.alreadyRecorded' : 'assistant.expired');
       if (overview && !isRepeat && tx.now <= expiresAt) reply = await command({ tx, words, overview, id });
       return { speech: reply, child: profile, saved: tx.recordsChanged };

@@ -11,7 +11,7 @@ import { doses, medicineSettings, RECORD_TABLES, TIME_COLUMNS, type Database } f
 export type LogKind = 'doses' | 'readings';
 
 export const loadProfiles = async (db: Database): Promise<ChildProfile[]> =>
-  buildProfiles(await selectRecords(db, 'children'), await selectRecords(db, 'profileEntries'));
+  buildProfiles(...(await Promise.all([selectRecords(db, 'children'), selectRecords(db, 'profileEntries')])));
 
 /** Every read of a child's log goes through here, along an index and newest first. */
 function selectLog<Kind extends LogKind>(
@@ -33,9 +33,11 @@ const withinReach = (kind: LogKind, of: Instant) => gte(TIME_COLUMNS[kind], of -
 
 export async function loadOverviews(db: Database, profiles: ChildProfile[], now: Instant) {
   const allIds = profiles.flatMap(({ ids }) => ids);
-  const recentDoses = await selectLog(db, 'doses', allIds, withinReach('doses', now));
-  const recentReadings = await selectLog(db, 'readings', allIds, withinReach('readings', now));
-  const bottles = await db.select().from(medicineSettings);
+  const [recentDoses, recentReadings, bottles] = await Promise.all([
+    selectLog(db, 'doses', allIds, withinReach('doses', now)),
+    selectLog(db, 'readings', allIds, withinReach('readings', now)),
+    db.select().from(medicineSettings),
+  ]);
 
   const overviews: ChildOverview[] = [];
   for (const child of profiles) {

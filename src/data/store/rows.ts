@@ -1,8 +1,8 @@
-import { getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { asc, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { RecordKind, RecordSet, RecordTypes } from '../../domain/records';
-import { RECORD_TABLES, type Database } from './schema';
+import { RECORD_TABLES, TIME_COLUMNS, type Database } from './schema';
 
 interface Selection {
   where?: SQL;
@@ -35,11 +35,14 @@ export async function selectById<Kind extends RecordKind>(db: Database, kind: Ki
   return (await selectByIds(db, kind, [id]))[0] ?? null;
 }
 
+const selectInOrder = <Kind extends RecordKind>(db: Database, kind: Kind) =>
+  selectRecords(db, kind, { orderBy: [asc(TIME_COLUMNS[kind]), asc(RECORD_TABLES[kind].id)] });
+
 export const selectEverything = async (db: Database): Promise<RecordSet> => ({
-  children: await selectRecords(db, 'children'),
-  profileEntries: await selectRecords(db, 'profileEntries'),
-  doses: await selectRecords(db, 'doses'),
-  readings: await selectRecords(db, 'readings'),
+  children: await selectInOrder(db, 'children'),
+  profileEntries: await selectInOrder(db, 'profileEntries'),
+  doses: await selectInOrder(db, 'doses'),
+  readings: await selectInOrder(db, 'readings'),
 });
 
 const ROWS_PER_STATEMENT = 2000;

@@ -1,4 +1,4 @@
-import { QueryClient, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { notifyManager, QueryClient, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import type { Services } from '../../data/openServices';
 import {
@@ -13,6 +13,9 @@ import type { ChildOverview } from '../../domain/children/overview';
 import { selectedProfile, type ChildProfile } from '../../domain/children/profile';
 import type { Dose, Instant, LogEntry } from '../../domain/records';
 import { useServices, useSetting } from './appContext';
+
+// The default timer lets one frame of the old countdown through as a form closes.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 export const overviewsQuery = ({ store, device }: Services) =>
   queryOptions({
@@ -37,6 +40,9 @@ export async function createQueryClient(services: Services): Promise<QueryClient
   ]);
   return client;
 }
+
+export const untilReread = (client: QueryClient) =>
+  client.refetchQueries({ queryKey: ['records'], type: 'active', stale: true }, { cancelRefetch: false });
 
 export const useOverviewsQuery = () => useQuery(overviewsQuery(useServices()));
 

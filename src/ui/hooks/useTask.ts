@@ -8,8 +8,10 @@ import type { Store } from '../../data/store/store';
 import { ServerError } from '../../data/sync/FamilyServer';
 import { showToast } from '../primitives/Toast';
 import { useServices, useWords } from './appContext';
-import { overviewsQuery } from './queries';
+import { untilReread } from './queries';
 import { useDialogs } from './useDialogs';
+
+const NOTICEABLE_WAIT = 200;
 
 /** How a screen changes things: one task at a time, and no failure in silence. */
 export function useTask() {
@@ -28,20 +30,21 @@ export function useTask() {
   async function run(task: () => Promise<unknown>, usualCause: 'write' | 'file' = 'write'): Promise<void> {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    const spinner = setTimeout(setBusy, NOTICEABLE_WAIT, true);
     try {
       await task();
     } catch (error) {
       void tell({ title: t('failure.title'), body: explain(error, usualCause), tone: 'error' });
     }
     running.current = false;
+    clearTimeout(spinner);
     setBusy(false);
   }
 
-  /** Resolves once the countdowns know of the write, so that no form closes onto a stale "Allowed now". */
+  /** Resolves once the screens know of the write, so that no form closes onto a stale "Allowed now". */
   const write: Store['write'] = async (work) => {
     const result = await services.store.write(work);
-    await queryClient.prefetchQuery(overviewsQuery(services));
+    await untilReread(queryClient);
     return result;
   };
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
@@ -19,7 +20,7 @@ const STROKE = 5;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE) / 2, strokeWidth: STROKE };
 const LENGTH = 2 * Math.PI * RING.r;
 
-export function Ring({ share, colour, icon, solid }: RingProps) {
+export const Ring = memo(function Ring({ share, colour, icon, solid }: RingProps) {
   const palette = usePalette();
   return (
     <View aria-hidden style={styles.ring}>
@@ -36,7 +37,7 @@ export function Ring({ share, colour, icon, solid }: RingProps) {
       <Icon name={icon} colour={solid ? palette.onSolid : colour} size={solid ? 30 : 22} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import { memo, useMemo, useState } from 'react';
@@ -73,6 +74,7 @@ function Entries({ child, filter }: { child: ChildProfile; filter: Filter }) {
   return (
     <FlashList
       data={lines}
+      drawDistance={120}
       keyExtractor={(line) => (typeof line === 'number' ? String(line) : line.id)}
       getItemType={(line) => typeof line}
       renderItem={({ item }) => <HistoryLine line={item} child={child} />}
@@ -87,6 +89,8 @@ function Entries({ child, filter }: { child: ChildProfile; filter: Filter }) {
 export const HistoryScreen = forSelectedChild(function History({ overview: { child } }) {
   const { t } = useWords();
   const [filter, setFilter] = useState<Filter>('all');
+  // Behind another tab, every save would read again all the pages that had been scrolled through.
+  const isCurrentTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'History');
   const header = (
     <Stack gap="m">
       <TabHeader title={t('tabs.History')} child={child} />
@@ -101,7 +105,7 @@ export const HistoryScreen = forSelectedChild(function History({ overview: { chi
   );
   return (
     <Screen aboveTabs header={header}>
-      <Entries key={`${child.id} ${filter}`} child={child} filter={filter} />
+      {isCurrentTab && <Entries key={`${child.id} ${filter}`} child={child} filter={filter} />}
     </Screen>
   );
 });

@@ -1,6 +1,7 @@
 import { roundTo } from '../domain/input/decimal';
 import type { Region } from '../domain/limits';
 import type { Instant, TemperatureUnit } from '../domain/records';
+import { floorToMinute } from '../domain/time';
 
 export interface Locale {
   tag: string;
@@ -12,12 +13,12 @@ export interface Locale {
 }
 
 export function createFormat({ tag, decimalSeparator, uses24HourClock }: Locale) {
-  /** Building a formatter is slow, but it fixes the time zone, so it is kept until the phone's offset changes. */
+  /** Building a formatter is slow, but one that is kept stays in its time zone, and Hermes gives no sign of travel. */
   function dates(options: Intl.DateTimeFormatOptions) {
-    let kept: { offset: number; formatter: Intl.DateTimeFormat } | undefined;
+    let kept: { minute: Instant; formatter: Intl.DateTimeFormat } | undefined;
     return (at: Instant): string => {
-      const offset = new Date().getTimezoneOffset();
-      if (kept?.offset !== offset) kept = { offset, formatter: new Intl.DateTimeFormat(tag, options) };
+      const minute = floorToMinute(Date.now());
+      if (kept?.minute !== minute) kept = { minute, formatter: new Intl.DateTimeFormat(tag, options) };
       return kept.formatter.format(at);
     };
   }

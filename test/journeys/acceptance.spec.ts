@@ -106,11 +106,13 @@ test('acceptance 10: offline sync', async ({ newPhone }) => {
   await expect(mum.card('paracetamol')).toContainText(/Allowed now.*Last synced/);
   await mum.logDose();
   await expect(mum.part('sync-badge')).toHaveText('1 pending');
+  await expect(mum.card('paracetamol')).toContainText('Not sent yet');
   await expect(dad.card('paracetamol')).toContainText('No doses yet');
 
   await mum.setOffline(false);
   await expect(dad.card('paracetamol')).toContainText(/Last: 120 mg .*, by Mum/);
   await mum.isSynced();
+  await expect(mum.card('paracetamol')).not.toContainText('Not sent');
 });
 
 test('acceptance 11: export', async ({ phone }) => {

@@ -80,6 +80,37 @@ export const TOURS = {
     await see(phone, 'temperature');
   },
 
+  async 'unusual charts'(newPhone, see, variant) {
+    // The morning after the clocks went forward.
+    const now = Date.parse('2027-03-28T09:00Z');
+    const backup = JSON.parse(family(variant, now));
+    const [ada] = backup.children;
+    const reading = (childId, index, valueC) => ({
+      ...backup.readings[0],
+      id: childId + index,
+      childId,
+      valueC,
+      takenAt: new Date(now - index * 270_000),
+    });
+    const wave = Array.from({ length: 300 }, (_, index) =>
+      reading('ada', index, Math.round(385 + 45 * Math.sin(index / 25)) / 10),
+    );
+    const children = [...backup.children, { ...ada, id: 'cleo', name: 'Cleo' }];
+    const phone = await newPhone({ now, locale: 'en-US' });
+    await phone.startFrom(
+      JSON.stringify({ ...backup, children, readings: [...wave, reading('cleo', 50, 38.4)] }),
+    );
+    await phone.page.reload();
+    await expect(phone.card('paracetamol')).toBeVisible();
+    await see(phone, 'dashboard-us');
+    await phone.tab('Chart');
+    await see(phone, 'chart-300-readings');
+    await phone.switchTo('Ben');
+    await see(phone, 'chart-doses-only');
+    await phone.switchTo('Cleo');
+    await see(phone, 'chart-one-reading');
+  },
+
   async doses(newPhone, see, variant) {
     const phone = await newPhone({ now: NOW });
     await phone.startFrom(family(variant));

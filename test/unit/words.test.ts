@@ -32,6 +32,7 @@ test('the phone’s own clock setting beats the language’s habit', () => {
 
 test('times follow the phone into another time zone', () => {
   expect(british.format.time(at('10:00'))).toBe('10:00');
+  jest.spyOn(Date, 'now').mockReturnValueOnce(Date.now() + 60_000);
   expect(inTimeZone('Europe/Berlin', () => british.format.time(at('10:00')))).toBe('11:00');
 });
 

@@ -25,7 +25,8 @@ export const expoDevice = {
   now: () => Date.now(),
   newId: randomUUID,
   locale: phoneLocale(),
-  openDatabase: () => openDatabaseAsync('feverlight.db'),
+  // On Android, a retry that shared the cached connection would lose it when the first try is collected.
+  openDatabase: () => openDatabaseAsync('feverlight.db', { useNewConnection: true }),
 
   onActiveChange(listener) {
     const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));

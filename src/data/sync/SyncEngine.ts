@@ -35,6 +35,11 @@ export class SyncEngine {
     return this.store.settings.getState().syncEnabled && this.store.device.openFamilyServer !== null;
   }
 
+  private get proven(): boolean {
+    const age = this.store.device.now() - (this.store.settings.getState().lastSyncedAt ?? 0);
+    return this.caughtUp && Math.abs(age) < PROOF_LIFETIME;
+  }
+
   async status(): Promise<SyncStatus> {
     const familyId = this.store.settings.getState().family?.id ?? null;
     const unsent =
@@ -48,7 +53,7 @@ export class SyncEngine {
       familyId,
       pausedBy: familyId || this.pausedBy === 'signIn' ? this.pausedBy : null,
       online: this.online,
-      proven: this.caughtUp && Math.abs(this.store.device.now() - (lastSyncedAt ?? 0)) < PROOF_LIFETIME,
+      proven: this.proven,
       lastSyncedAt,
       clockError: this.clock.error,
     };
@@ -79,7 +84,7 @@ export class SyncEngine {
   /** Catches up now, and says whether that worked. */
   async refresh(): Promise<boolean> {
     // A link that is in doubt may be dead, or waiting out a long back-off.
-    if (this.session && !(this.caughtUp && this.active)) this.endSession();
+    if (this.session && !(this.proven && this.active)) this.endSession();
     await this.check();
     return this.caughtUp;
   }

@@ -82,6 +82,8 @@ export async function nextBatch(tx: Transaction, { familyId, uid }: FamilyLink):
 
 /** Leaves alone a row that was edited while its older version was on the way. */
 export async function markSent(tx: Transaction, { kind, rows }: Batch, syncState: 'synced' | 'conflict') {
+  // The dashboard shows whether the last dose has been sent, and History shows what was refused.
+  tx.recordsChanged ||= kind === 'doses' || syncState === 'conflict';
   const table = RECORD_TABLES[kind];
   const versions = JSON.stringify(rows.map(({ id, updatedAt }) => [id, updatedAt]));
   await tx.db

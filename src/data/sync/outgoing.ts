@@ -30,7 +30,6 @@ export async function sendBatch(
     await write(async (tx) => {
       await markSent(tx, { kind, rows: [row] }, 'conflict');
       if (serverCopy) await applyIncoming(tx, link, kind, [serverCopy]);
-      tx.recordsChanged = true;
     });
   }
 

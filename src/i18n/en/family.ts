@@ -22,6 +22,7 @@ export const family = {
       refused: 'The server refused this phone. Your records are safe here, and it keeps trying.',
     },
     notSent: 'Not sent',
+    notSentYet: 'Not sent yet',
     notSentDetail: 'The server refused some entries. They count on this phone only, so tell the others.',
     last: 'Last synced {{when}}.',
     never: 'Not synced yet.',

@@ -5,6 +5,7 @@ import type { LaunchTarget } from '../../data/device/device';
 import { useHost } from '../hooks/appContext';
 import { useSelectedOverview } from '../hooks/queries';
 import { useTask } from '../hooks/useTask';
+import { closeSheets } from '../primitives/Sheet';
 import type { RootStackParams } from './routes';
 
 const FORMS = { logMedicine: 'LogMedicine', logTemperature: 'LogTemperature' } as const;
@@ -16,6 +17,7 @@ export function LaunchTargets({ navigation }: { navigation: NavigationContainerR
   const { changeSettings } = useTask();
 
   const follow = useEffectEvent((target: LaunchTarget) => {
+    closeSheets();
     if (target.to === 'assistant') {
       navigation.dispatch(
         StackActions.push('Assistant', { command: target.command, medicine: target.medicine }),

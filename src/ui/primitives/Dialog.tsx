@@ -9,6 +9,7 @@ import { cardSurface } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Stack } from './Layout';
+import { useOpenSheets } from './Sheet';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -33,8 +34,11 @@ export function ask<const Answer>(message: Message, choices: Choice<Answer>[]): 
   Keyboard.dismiss();
   return new Promise((resolve) => {
     function close(answer?: Answer) {
-      useQueue.setState(({ queue }) => ({ queue: queue.filter((other) => other !== dialog) }));
       resolve(answer);
+      // A moment later, so that a follow-up question takes over the same modal.
+      setTimeout(() =>
+        useQueue.setState(({ queue }) => ({ queue: queue.filter((other) => other !== dialog) })),
+      );
     }
     const buttons = choices.map(({ label, kind = 'secondary', answer }) => ({
       label,
@@ -52,7 +56,9 @@ export function DialogHost() {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   useAnnouncement(dialog?.title);
-  if (!dialog) return null;
+  // iOS drops a modal that is presented over another, and never tries it again.
+  const mustWait = useOpenSheets() > 0;
+  if (!dialog || mustWait) return null;
   const { title, body, tone = 'warning', icon = 'warning', buttons, cancel } = dialog;
   return (
     <Modal

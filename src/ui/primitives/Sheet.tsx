@@ -4,7 +4,9 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
+import { createSignal } from '../../data/async';
 import { themedStyles } from '../theme/theme';
 import { COLUMN, RADIUS, SPACE } from '../theme/tokens';
 import { IconButton } from './IconTile';
@@ -21,6 +23,15 @@ interface SheetProps {
 const RISE = 160;
 const DRAG_TO_CLOSE = 90;
 
+const DISMISSAL = 300;
+
+/** How many sheets are open, or still on their way out. */
+export const useOpenSheets = create(() => 0);
+
+const closing = createSignal();
+
+export const closeSheets = closing.emit;
+
 /** Open for as long as it is rendered. iOS can't show a dialog over it, so ask questions inside it. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
@@ -29,6 +40,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const offset = useSharedValue(RISE);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: 180 })), [offset]);
+
+  useEffect(() => closing.subscribe(onClose), [onClose]);
+  useEffect(() => {
+    useOpenSheets.setState((open) => open + 1, true);
+    return () => void setTimeout(() => useOpenSheets.setState((open) => open - 1, true), DISMISSAL);
+  }, []);
 
   const drag = Gesture.Pan()
     .runOnJS(true)

@@ -1,10 +1,13 @@
-import { TextInput, useWindowDimensions } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { themedStyles, usePalette } from '../theme/theme';
-import { mostTextGrowth, TYPE } from '../theme/tokens';
+import { mostTextGrowth, SPACE, TYPE } from '../theme/tokens';
 import { IconButton } from './IconTile';
 import { Row } from './Layout';
+import { useScroller } from './ScrollArea';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StepperProps {
   label: string;
@@ -14,45 +17,88 @@ interface StepperProps {
   value: string;
   onChangeText(text: string): void;
   onStep(direction: 1 | -1): void;
+  /** What the number comes to. It stays in view with the number when the keyboard opens. */
+  children: ReactNode;
 }
 
 const DIGIT_WIDTH = 32;
 const SEPARATOR_WIDTH = 16;
 
 /** A large number that can be typed, or stepped with one thumb. */
-export function Stepper({ label, downLabel, upLabel, unit, value, onChangeText, onStep }: StepperProps) {
+export function Stepper({
+  label,
+  downLabel,
+  upLabel,
+  unit,
+  value,
+  onChangeText,
+  onStep,
+  children,
+}: StepperProps) {
   const styles = useStyles();
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
+  const scroller = useScroller();
+  const frame = useRef<View>(null);
+  // On focus the number becomes a placeholder, so that typing replaces it. Not selectTextOnFocus:
+  // Android selects again when the field widens, and a typed 7.5 would become 5.
+  const [valueAtFocus, setValueAtFocus] = useState<string | null>(null);
+  const [stepped, setStepped] = useState(false);
+  useAnnouncement(stepped ? `${value} ${unit}` : null);
+
   const growth = mostTextGrowth(TYPE.hero.fontSize);
   const digits = value.replace(/[.,]/g, '').length;
   const width = Math.max(digits, 2) * DIGIT_WIDTH + (value.length - digits) * SEPARATOR_WIDTH;
+
+  function setFocused(focused: boolean) {
+    setValueAtFocus(focused ? value : null);
+    scroller?.keepInView(focused ? frame.current : null);
+  }
+
+  function type(text: string) {
+    setValueAtFocus(null);
+    setStepped(false);
+    onChangeText(text);
+  }
+
+  function step(direction: 1 | -1) {
+    setStepped(true);
+    onStep(direction);
+  }
+
   return (
-    <Row>
-      <IconButton icon="minus" label={downLabel} onPress={() => onStep(-1)} />
-      <Row fill wrap gap="xs" style={styles.number}>
-        <TextInput
-          aria-label={label}
-          value={value}
-          onChangeText={onChangeText}
-          inputMode="decimal"
-          autoComplete="off"
-          selectTextOnFocus
-          keyboardAppearance={palette.scheme}
-          selectionColor={palette.accent}
-          maxFontSizeMultiplier={growth}
-          style={[styles.input, { width: width * Math.min(fontScale, growth) }]}
-        />
-        <Text variant="subheading" tone="second" style={styles.unit}>
-          {unit}
-        </Text>
+    <View ref={frame} collapsable={false} style={styles.frame}>
+      <Row>
+        <IconButton icon="minus" label={downLabel} onPress={() => step(-1)} />
+        <Row fill wrap gap="xs" style={styles.number}>
+          <TextInput
+            aria-label={label}
+            value={value === valueAtFocus ? '' : value}
+            placeholder={value}
+            placeholderTextColor={palette.muted}
+            onChangeText={type}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            inputMode="decimal"
+            autoComplete="off"
+            keyboardAppearance={palette.scheme}
+            selectionColor={palette.accent}
+            maxFontSizeMultiplier={growth}
+            style={[styles.input, { width: width * Math.min(fontScale, growth) }]}
+          />
+          <Text variant="subheading" tone="second" style={styles.unit}>
+            {unit}
+          </Text>
+        </Row>
+        <IconButton icon="add" label={upLabel} onPress={() => step(1)} />
       </Row>
-      <IconButton icon="add" label={upLabel} onPress={() => onStep(1)} />
-    </Row>
+      {children}
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  frame: { gap: SPACE.s },
   number: { justifyContent: 'center', alignItems: 'flex-end' },
   input: {
     ...TYPE.hero,

@@ -5,6 +5,7 @@ import { rememberedBottle, statusOf, type ChildOverview } from '../../../domain/
 import { suggestAmount } from '../../../domain/dosing/amount';
 import type { DoseStatus } from '../../../domain/dosing/doseStatus';
 import { bottleInHand } from '../../../domain/dosing/repeatDose';
+import { isShared } from '../../../domain/family/family';
 import { DOSE_LIMITS } from '../../../domain/limits';
 import type { Instant, Medicine } from '../../../domain/records';
 import { minutesUntil } from '../../../domain/time';
@@ -135,6 +136,9 @@ export function MedicineCard({ overview, medicine }: MedicineCardProps) {
                 who: who ?? '',
               })
             : t('status.noDose')}
+          {lastDose && lastDose.syncState !== 'synced' && isShared(child, me) && (
+            <Text variant="smallStrong" tone="warning">{` · ${t('sync.notSentYet')}`}</Text>
+          )}
         </Text>
       </Stack>
     </Card>

@@ -120,13 +120,14 @@ export function DoseMeasure({ form, startFolded }: DoseMeasureProps) {
               value={form.values.amount}
               onChangeText={(text) => form.set('amount', text)}
               onStep={step}
-            />
-            <FieldError message={form.errorOf('amount')} />
-            <Text variant="small" tone="second" centred>
-              {amount
-                ? dotted(mgText(words, mg), mgPerKgText(words, mg, child.weightKg))
-                : t('form.typeOrStep')}
-            </Text>
+            >
+              <FieldError message={form.errorOf('amount')} />
+              <Text variant="small" tone="second" centred>
+                {amount
+                  ? dotted(mgText(words, mg), mgPerKgText(words, mg, child.weightKg))
+                  : t('form.typeOrStep')}
+              </Text>
+            </Stepper>
             <DoseGuidance form={form} />
             <CapBars form={form} />
           </Card>

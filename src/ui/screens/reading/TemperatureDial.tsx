@@ -73,7 +73,7 @@ export function TemperatureDial({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <Stepper
         label={t('reading.temperature')}
         unit={t(`units.${unit}`)}
@@ -82,44 +82,44 @@ export function TemperatureDial({
         value={text}
         onChangeText={onChangeText}
         onStep={step}
-      />
-      <Row gap="xs" aria-hidden style={styles.scale}>
-        {SEVERITY_BANDS.slice(1).map((band) => (
-          <View
-            key={band.severity}
-            style={[
-              styles.band,
-              band.severity === severity && styles.currentBand,
-              { backgroundColor: palette.severityFill[band.severity] },
-            ]}
+      >
+        <Row gap="xs" aria-hidden style={styles.scale}>
+          {SEVERITY_BANDS.slice(1).map((band) => (
+            <View
+              key={band.severity}
+              style={[
+                styles.band,
+                band.severity === severity && styles.currentBand,
+                { backgroundColor: palette.severityFill[band.severity] },
+              ]}
+            />
+          ))}
+        </Row>
+        <FieldError message={fitsOtherUnit ? temperatureProblem(words, text, unit) : error} />
+        {fitsOtherUnit ? (
+          <Button
+            kind="tinted"
+            label={t('reading.switchUnit', { unit: t(`units.${otherUnit(unit)}`) })}
+            onPress={() => onSwitchUnit(otherUnit(unit))}
           />
-        ))}
-      </Row>
-      <FieldError message={fitsOtherUnit ? temperatureProblem(words, text, unit) : error} />
-      {fitsOtherUnit ? (
-        <Button
-          kind="tinted"
-          label={t('reading.switchUnit', { unit: t(`units.${otherUnit(unit)}`) })}
-          onPress={() => onSwitchUnit(otherUnit(unit))}
-        />
-      ) : (
-        <View aria-live="polite" style={styles.verdict}>
-          {severity ? (
-            <SeverityPill severity={severity} />
-          ) : (
-            <Text variant="small" tone="second">
-              {t('form.typeOrStep')}
-            </Text>
-          )}
-        </View>
-      )}
+        ) : (
+          <View aria-live="polite" style={styles.verdict}>
+            {severity ? (
+              <SeverityPill severity={severity} />
+            ) : (
+              <Text variant="small" tone="second">
+                {t('form.typeOrStep')}
+              </Text>
+            )}
+          </View>
+        )}
+      </Stepper>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.m },
-  scale: { height: 12 },
+  scale: { height: SPACE.gutter },
   band: { flex: 1, height: 6, borderRadius: RADIUS.round, opacity: 0.45 },
   currentBand: { height: 12, opacity: 1 },
   verdict: { minHeight: 26, alignItems: 'center', justifyContent: 'center' },

@@ -27,7 +27,7 @@ export function doubleTextSize() {
     ]);
     fresh.forEach((element, index) => {
       const [size, lineHeight] = sizes[index];
-      const growth = size >= 22 || element.closest('[data-testid=sync-badge]') ? 1.3 : 2;
+      const growth = size >= 22 || element.closest('[data-testid=sync-badge]') ? 1.3 : size <= 12 ? 1.5 : 2;
       scaled.add(element);
       if (size >= 22 && element.tagName === 'INPUT') element.style.zoom = growth;
       else

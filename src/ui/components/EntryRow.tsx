@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { canChange, isShared } from '../../domain/family/family';
 import { isDose, type Child, type LogEntry } from '../../domain/records';
@@ -64,8 +64,8 @@ export function EntryRow({ entry, child, time }: EntryRowProps) {
     else navigation.navigate('LogTemperature', { childId: child.id, reading: entry });
   }
 
-  const trailing = (
-    <Row gap="xs" wrap style={styles.trailing}>
+  const aside = (
+    <Row gap="xs">
       {!!entry.note && (
         <View testID="note-icon" role="img" aria-label={t('history.hasNote')}>
           <Icon name="note" colour={palette.second} size={16} />
@@ -84,7 +84,8 @@ export function EntryRow({ entry, child, time }: EntryRowProps) {
       title={title}
       detail={dotted(how, author)}
       label={label}
-      trailing={trailing}
+      aside={aside}
+      trailing={false}
       onPress={open}
     >
       {!!overrideReason && (
@@ -100,5 +101,3 @@ export function EntryRow({ entry, child, time }: EntryRowProps) {
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({ trailing: { maxWidth: '32%', justifyContent: 'flex-end' } });

@@ -6,7 +6,7 @@ import { SPACE } from '../theme/tokens';
 import { cardSurface } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Stack } from './Layout';
+import { Row, Stack } from './Layout';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -18,6 +18,8 @@ export interface ListRowProps {
   icon?: IconName;
   colour?: string;
   leading?: ReactNode;
+  /** Stands at the end of the title's line, or under it when there is no room. */
+  aside?: ReactNode;
   trailing?: ReactNode;
   children?: ReactNode;
   /** Makes the row a switch. */
@@ -32,6 +34,7 @@ export function ListRow({
   icon,
   colour,
   leading,
+  aside,
   trailing,
   children,
   checked,
@@ -43,7 +46,10 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} colour={colour} /> : leading}
       <Stack fill>
-        <Text variant="strong">{title}</Text>
+        <Row spread>
+          <Text variant="strong">{title}</Text>
+          {aside}
+        </Row>
         {!!detail && (
           <Text variant="small" tone="second">
             {detail}

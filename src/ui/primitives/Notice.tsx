@@ -1,12 +1,13 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { tint, withOpacity } from '../theme/palette';
+import { bright, tint, withOpacity } from '../theme/palette';
 import { usePalette } from '../theme/theme';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
+import { useScroller } from './ScrollArea';
 import { Text, type Tone } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -23,12 +24,17 @@ export function Notice({ tone, title, body, icon, action, children }: NoticeProp
   const palette = usePalette();
   const colour = palette[tone];
   useAnnouncement(`${title}. ${body}`);
+  const view = useRef<View>(null);
+  const scroller = useScroller();
+  useEffect(() => {
+    if (tone === 'error') scroller?.reveal(view.current, { onlyIfAbove: true });
+  }, [scroller, tone]);
   const surface = {
     backgroundColor: tint(palette, colour),
-    borderColor: withOpacity(colour, tone === 'error' ? 1 : 0.5),
+    borderColor: withOpacity(bright(colour), tone === 'error' ? 1 : 0.6),
   };
   return (
-    <Stack gap="s" style={[styles.notice, surface]}>
+    <View ref={view} style={[styles.notice, surface]}>
       <Stack gap="xs" role="alert">
         <Row>
           <Icon name={icon ?? (tone === 'error' ? 'alert' : 'warning')} colour={colour} />
@@ -40,15 +46,15 @@ export function Notice({ tone, title, body, icon, action, children }: NoticeProp
       </Stack>
       {children}
       {action && <Button kind="secondary" {...action} />}
-    </Stack>
+    </View>
   );
 }
 
 /** A quiet line with an icon. */
 export function Hint({ icon, tone = 'second', children }: { icon: IconName; tone?: Tone; children: string }) {
   return (
-    <Row>
-      <Icon name={icon} colour={usePalette()[tone]} size={16} />
+    <Row style={styles.hint}>
+      <Icon name={icon} colour={usePalette()[tone]} size={17} />
       <Text variant="small" tone={tone}>
         {children}
       </Text>
@@ -57,5 +63,12 @@ export function Hint({ icon, tone = 'second', children }: { icon: IconName; tone
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m, borderRadius: RADIUS.card, borderWidth: 1 },
+  hint: { alignItems: 'flex-start' },
+  notice: {
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
 });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { withOpacity } from '../theme/palette';
+import { bright, withOpacity } from '../theme/palette';
 import { themedStyles } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 
@@ -25,11 +25,11 @@ export function ProgressBar({ label, colour, share, added = 0 }: ProgressBarProp
       aria-valuenow={Math.round(filled)}
       style={useStyles().track}
     >
-      <View style={{ width: `${filled}%`, backgroundColor: colour }} />
+      <View style={{ width: `${filled}%`, backgroundColor: bright(colour) }} />
       <View
         style={{
           width: `${Math.min(100 - filled, added * 100)}%`,
-          backgroundColor: withOpacity(colour, 0.4),
+          backgroundColor: withOpacity(bright(colour), 0.4),
         }}
       />
     </View>

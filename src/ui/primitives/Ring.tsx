@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
-import { withOpacity } from '../theme/palette';
+import { bright, withOpacity } from '../theme/palette';
 import { usePalette } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 
@@ -28,7 +28,7 @@ export const Ring = memo(function Ring({ share, colour, icon, solid }: RingProps
         <Circle {...RING} stroke={withOpacity(palette.outline, 0.28)} fill={solid ? colour : 'none'} />
         <Circle
           {...RING}
-          stroke={colour}
+          stroke={bright(colour)}
           fill="none"
           strokeLinecap="round"
           strokeDasharray={[share * LENGTH, LENGTH]}

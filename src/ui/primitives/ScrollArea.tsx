@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '../theme/tokens';
 
 interface Scroller {
-  reveal(view: View | null): void;
+  reveal(view: View | null, options?: { onlyIfAbove: boolean }): void;
+  toTop(): void;
   /** Reveals the view again when the keyboard shrinks the area. */
   keepInView(view: View | null): void;
 }
@@ -21,12 +22,14 @@ export function ScrollArea({ children }: { children: ReactNode }) {
 
   const scroller = useMemo<Scroller>(
     () => ({
-      reveal(view) {
+      toTop: () => scrollView.current?.scrollTo({ y: 0, animated: false }),
+      reveal(view, options) {
         if (!content.current) return;
         view?.measureLayout(content.current, (_left, top, _width, height) => {
           const { offset, height: visible } = frame.current;
           const y = Math.min(top, Math.max(offset, top + height + SPACE.l - visible));
-          if (visible > 0 && y !== offset) scrollView.current?.scrollTo({ y });
+          if (visible > 0 && (options?.onlyIfAbove ? y < offset : y !== offset))
+            scrollView.current?.scrollTo({ y });
         });
       },
       keepInView(view) {

@@ -45,7 +45,7 @@ export function ToastHost() {
     <View style={styles.anchor}>
       <Row role="status" style={styles.toast}>
         <Icon name="check" colour={palette.accent} />
-        <Text variant="smallStrong" style={styles.message}>
+        <Text variant="smallStrong" numberOfLines={3} style={styles.message}>
           {message}
         </Text>
         {action && <Button kind="tinted" label={action.label} onPress={act} />}

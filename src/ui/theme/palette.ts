@@ -103,4 +103,17 @@ export const withOpacity = (colour: string, opacity: number): string =>
     .toString(16)
     .padStart(2, '0');
 
-export const tint = (palette: Palette, colour: string): string => withOpacity(colour, palette.tintOpacity);
+const { light } = PALETTES;
+
+const BRIGHT_HUES = {
+  [light.warning]: '#F59E0B',
+  [light.error]: light.severityFill.high,
+  [light.severityText.raised]: light.severityFill.raised,
+  [light.severityText.fever]: light.severityFill.fever,
+};
+
+/** A text colour as a fill. The light theme's dark ambers would turn to mud. */
+export const bright = (colour: string): string => BRIGHT_HUES[colour] ?? colour;
+
+export const tint = (palette: Palette, colour: string): string =>
+  withOpacity(bright(colour), palette.tintOpacity);

@@ -28,8 +28,8 @@ export const TYPE = {
   caps: { fontFamily: semibold, fontSize: 12, lineHeight: 16, letterSpacing: 1, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
 
-/** Type that is large already grows less with the phone's text size, so that a number stays on one line. */
-export const mostTextGrowth = (fontSize: number) => (fontSize >= 22 ? 1.3 : 2);
+/** Numerals and tracked capitals grow less with the phone's text size, so that neither breaks across lines. */
+export const mostTextGrowth = (fontSize: number) => (fontSize >= 22 ? 1.3 : fontSize <= 12 ? 1.5 : 2);
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, gutter: 20, xl: 24, xxl: 32 };
 export const RADIUS = { control: 12, card: 16, sheet: 24, round: 999 };

@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { TabHeader } from '../../components/TabHeader';
 import { useSetting, useWords } from '../../hooks/appContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../../primitives/Button';
 import { Card } from '../../primitives/Card';
@@ -35,6 +36,7 @@ export const ChartScreen = forSelectedChild(function Chart({ overview }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
   const unit = useSetting('unit');
+  const isNarrow = useIsNarrow();
   const now = useNow();
   const [chosen, setChosen] = useState<Range>(RANGES[0]);
   const { hours } = chosen;
@@ -91,7 +93,7 @@ export const ChartScreen = forSelectedChild(function Chart({ overview }) {
                   <Text variant="small" tone="second">
                     {label}
                   </Text>
-                  <Text variant="figure">{value}</Text>
+                  <Text variant={isNarrow ? 'heading' : 'figure'}>{value}</Text>
                 </Card>
               ))}
             </Row>

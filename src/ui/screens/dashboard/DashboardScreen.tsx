@@ -1,35 +1,45 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 import { MEDICINES } from '../../../domain/records';
 import { forSelectedChild } from '../../components/childScreens';
 import { Screen } from '../../components/Screen';
 import { WeightPrompt } from '../../components/WeightPrompt';
 import { useWords } from '../../hooks/appContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Button } from '../../primitives/Button';
 import { Row } from '../../primitives/Layout';
-import { ScrollArea } from '../../primitives/ScrollArea';
+import { ScrollArea, useScroller } from '../../primitives/ScrollArea';
 import { DashboardHeader } from './DashboardHeader';
 import { FeverCard } from './FeverCard';
 import { HealthBanners } from './HealthBanners';
 import { MedicineCard } from './MedicineCard';
 import { RecordBanners } from './RecordBanners';
 
+/** A banner that an entry has just raised, or another child's, must not lie above the scrolled view. */
+function BannersFirst() {
+  const scroller = useScroller();
+  useFocusEffect(useCallback(() => scroller?.toTop(), [scroller]));
+  return null;
+}
+
 export const DashboardScreen = forSelectedChild(function Dashboard({ overview }) {
   const { t } = useWords();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { child } = overview;
   const actions = (
     <Row wrap gap="m">
       <Button
         grow
         kind="secondary"
-        icon="thermometer"
+        icon={isNarrow ? undefined : 'thermometer'}
         label={t('reading.log')}
         onPress={() => navigation.navigate('LogTemperature', { childId: child.id })}
       />
       <Button
         grow
-        icon="pill"
+        icon={isNarrow ? undefined : 'pill'}
         label={t('dose.log')}
         onPress={() => navigation.navigate('LogMedicine', { childId: child.id })}
       />
@@ -38,6 +48,7 @@ export const DashboardScreen = forSelectedChild(function Dashboard({ overview })
   return (
     <Screen aboveTabs header={<DashboardHeader child={child} />} footer={actions}>
       <ScrollArea>
+        <BannersFirst key={child.id} />
         <HealthBanners overview={overview} />
         <RecordBanners overview={overview} />
         <FeverCard readings={overview.readings} />

@@ -12,6 +12,7 @@ import { ago } from '../../../i18n/timePhrases';
 import { dotted } from '../../../i18n/words';
 import { SeverityPill } from '../../components/SeverityPill';
 import { useSetting, useWords } from '../../hooks/appContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../../primitives/Button';
 import { Card } from '../../primitives/Card';
@@ -21,15 +22,14 @@ import { withOpacity } from '../../theme/palette';
 import { usePalette } from '../../theme/theme';
 import { SPACE } from '../../theme/tokens';
 
-const TREND = { width: 112, height: 48 };
-
 function Trend({ readings, colour }: { readings: Reading[]; colour: string }) {
-  const marks = trendMarks(readings, TREND);
+  const size = { width: useIsNarrow() ? 72 : 112, height: 48 };
+  const marks = trendMarks(readings, size);
   const latest = marks.at(-1);
   if (!latest || marks.length < 2) return null;
   return (
     <View aria-hidden>
-      <Svg {...TREND}>
+      <Svg {...size}>
         <Path
           d={temperatureLine(marks)}
           fill="none"

@@ -23,7 +23,7 @@ import { Row, Stack } from '../../primitives/Layout';
 import { ProgressBar } from '../../primitives/ProgressBar';
 import { Ring } from '../../primitives/Ring';
 import { Text } from '../../primitives/Text';
-import { withOpacity, type Palette } from '../../theme/palette';
+import { bright, withOpacity, type Palette } from '../../theme/palette';
 import { usePalette } from '../../theme/theme';
 
 interface MedicineCardProps {
@@ -80,7 +80,7 @@ export function MedicineCard({ overview, medicine }: MedicineCardProps) {
   return (
     <Card
       testID={`medicine-card-${medicine}`}
-      style={[styles.card, (allowed || isHeld) && { borderColor: withOpacity(colour, 0.55) }]}
+      style={[styles.card, (allowed || isHeld) && { borderColor: withOpacity(bright(colour), 0.55) }]}
     >
       <Row gap="m">
         <Ring share={waitedShare(status, now)} colour={colour} icon={icon} solid={allowed} />

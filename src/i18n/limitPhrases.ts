@@ -12,7 +12,7 @@ import { capitalised, dotted, type Words } from './words';
 
 /** Who logged an entry, or null if it was whoever holds this phone. */
 export function otherAuthor({ t }: Words, entry: LogEntry, child: Child, me: Caregiver): string | null {
-  if (isAuthor(entry, me)) return null;
+  if (isAuthor(entry, me)) return entry.loggedBy === me.caregiverName ? null : entry.loggedBy;
   return entry.loggedBy ?? (child.familyId === null ? null : t('family.anotherCaregiver'));
 }
 

@@ -1,6 +1,7 @@
-import { badgeFor, blindSpot, type SyncStatus } from '../domain/family/syncStatus';
+import { badgeFor, blindSpot, isClockWrong, type SyncStatus } from '../domain/family/syncStatus';
 import type { Child, Instant } from '../domain/records';
-import { when } from './timePhrases';
+import { MINUTE } from '../domain/time';
+import { duration, when } from './timePhrases';
 import type { Words } from './words';
 
 export const badgeText = ({ t }: Words, status: SyncStatus): string =>
@@ -11,9 +12,13 @@ export const lastSyncedText = (words: Words, { lastSyncedAt }: SyncStatus, now: 
     ? words.t('sync.never')
     : words.t('sync.last', { when: when(words, lastSyncedAt, now) });
 
-/** The warning that goes with any answer about a child whose other doses this phone may not have. */
+export const clockErrorText = (words: Words, { clockError }: SyncStatus): string =>
+  words.t('sync.clockTitle', { span: duration(words, Math.round(Math.abs(clockError) / MINUTE)) });
+
+/** The warning that goes with any answer that may rest on missing doses or a wrong clock. */
 export function blindSpotText(words: Words, child: Child, status: SyncStatus, now: Instant): string | null {
   const spot = blindSpot(child, status);
   if (spot === 'unproven') return `${lastSyncedText(words, status, now)} ${words.t('sync.mayBeMissing')}`;
-  return spot && words.t('sync.cutOff');
+  if (spot) return words.t('sync.cutOff');
+  return isClockWrong(status) ? `${clockErrorText(words, status)}.` : null;
 }

@@ -114,7 +114,7 @@ test('the same child is not added twice unasked, and a merge can be undone', asy
   await phone.tap('Edit child', 'Delete child', 'Merge the profiles');
   await expect(phone.card('paracetamol')).toContainText('Next at 14:00');
   await phone.openProfile();
-  await phone.tap('Separate Ada again', 'Close');
+  await phone.tap('Separate Ada again', 'Separate', 'Close');
   await expect(phone.alert('Ada is here twice')).toBeVisible();
 });
 

@@ -68,7 +68,7 @@ test('both had added the same child before joining', async ({ newPhone }) => {
   await dad.start(THREE_YEAR_OLD);
   await dad.logDose({ medicine: 'ibuprofen' });
   await dad.joinFamily(code.toLowerCase().replace('-', ' '), 'Dad');
-  await dad.tap(/^Same child as Ada/);
+  await dad.tap(/^Same child as Ada/, 'Merge and share');
   await expect(dad.card('paracetamol')).toContainText('by Mum');
   await expect(mum.card('ibuprofen')).toContainText('by Dad');
   await mum.tap(/Switch child$/);

@@ -229,7 +229,7 @@ export const TOURS = {
     await dad.save();
     await expect(dad.alert('part of this family?')).toBeVisible();
     await see(dad, 'family-same-child');
-    await dad.tap(/^Same child as A/);
+    await dad.tap(/^Same child as A/, 'Merge and share');
     await see(dad, 'family');
     await dad.tap('Close');
     await dad.isSynced();

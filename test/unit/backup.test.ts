@@ -195,3 +195,10 @@ test('in a family, a file never changes another member’s dose', async () => {
   phone.world.sqlite.run("UPDATE children SET family_id = 'ours'");
   expect(await phone.restore(fileWith({ deleted: true, updatedAt: '2027-01-11T09:00Z' }))).toBe(false);
 });
+
+test('a file never deletes a child', async () => {
+  const other = await testPhone({ now: at('11:00') });
+  await Promise.all([phone.restore(FILE), other.restore(FILE)]);
+  await other.run(deleteChild, 'ada');
+  expect(await phone.restore(await other.export())).toBe(false);
+});

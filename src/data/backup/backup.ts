@@ -13,7 +13,7 @@ import {
 import { writeBackup, type AllData } from '../../domain/backup/writeBackup';
 import { toCalendarDate } from '../../domain/children/age';
 import { buildProfiles, findProfile } from '../../domain/children/profile';
-import { canChange } from '../../domain/family/family';
+import { canChange, DELETED_FROM_FAMILY, isShared } from '../../domain/family/family';
 import { ENTRY_KINDS } from '../../domain/records';
 import type { PickedFile, TextFile } from '../device/device';
 import { mergeChildren } from '../services/children';
@@ -52,7 +52,11 @@ async function bringBack(tx: Transaction, backup: Backup, childId: string) {
   for (const child of await selectByIds(tx.db, 'children', ids)) {
     // Another member's delete stands for the family, so the child returns on this phone alone.
     if (child.deleted)
-      await tx.edit('children', child, canChange(child, child, tx.settings) ? {} : { familyId: null });
+      await tx.edit(
+        'children',
+        child,
+        canChange(child, child, tx.settings) ? {} : { familyId: DELETED_FROM_FAMILY },
+      );
   }
 }
 
@@ -67,7 +71,11 @@ export async function restoreBackup(
     childrenToRestore(backup.children, await selectRecords(tx.db, 'children'), tx.settings),
   );
   for (const child of answers.bringBack) await bringBack(tx, backup, child.id);
-  for (const { existing, restored } of answers.sameChild) await mergeChildren(tx, existing.id, restored.id);
+  for (const { existing, restored } of answers.sameChild) {
+    // The profile that a family knows, or may know, is the one that stays.
+    const [duplicate, into] = isShared(existing, tx.settings) ? [restored, existing] : [existing, restored];
+    await mergeChildren(tx, duplicate.id, into.id);
+  }
 
   const entries = entriesToRestore(backup, await loadAllData(tx.db), tx.settings);
   for (const kind of ENTRY_KINDS) await tx.put(kind, entries[kind]);

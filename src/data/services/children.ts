@@ -38,18 +38,6 @@ export const liftAvoidMark = (tx: Transaction, childId: string, medicine: Medici
 export const recordAdviceTaken = (tx: Transaction, childId: string, excessKnownSince: Instant) =>
   addProfileEntry(tx, childId, { kind: 'adviceTaken' }, excessKnownSince);
 
-export async function shareChild(tx: Transaction, childId: string): Promise<void> {
-  const { family } = tx.settings;
-  const child = await requireChild(tx, childId);
-  if (family && child.familyId !== family.id) await tx.edit('children', child, { familyId: family.id });
-}
-
-export const keepChildLocal = (tx: Transaction, childId: string) =>
-  tx.changeSettings({ keptLocalIds: [...tx.settings.keptLocalIds, childId] });
-
-export const askAgainAboutChild = (tx: Transaction, childId: string) =>
-  tx.changeSettings({ keptLocalIds: tx.settings.keptLocalIds.filter((id) => id !== childId) });
-
 export async function addChild(tx: Transaction, { weightKg, ...details }: ChildDetails): Promise<string> {
   const colour = nextColour(await loadProfiles(tx.db));
   const child = { ...tx.stamp(), ...details, colour, familyId: null, mergedInto: null, createdAt: tx.now };

@@ -16,25 +16,30 @@ import {
 import { freshSettings } from '../store/settings';
 import type { Transaction } from '../store/Transaction';
 
-export const PURGE_AFTER_DAYS = 30;
+const PURGE_AFTER_DAYS = 30;
 
 const CHILD_TABLES = [profileEntries, doses, readings, medicineSettings];
 
 /** Erases what was deleted over 30 days ago, but not a delete that the family has yet to hear of. */
 export async function purgeDeleted(tx: Transaction): Promise<void> {
+  const cutOff = tx.now - PURGE_AFTER_DAYS * DAY;
   const shared = (await selectRecords(tx.db, 'children')).filter((child) => isShared(child, tx.settings));
   const sharedIds = shared.map(({ id }) => id);
   for (const kind of RECORD_KINDS) {
     const table = RECORD_TABLES[kind];
     const owesNobody = or(eq(table.syncState, 'synced'), notInArray(childColumn(kind), sharedIds));
-    const isOld = lt(table.updatedAt, tx.now - PURGE_AFTER_DAYS * DAY);
+    const isOld = lt(table.updatedAt, cutOff);
     await tx.db.delete(table).where(and(eq(table.deleted, true), isOld, owesNobody));
   }
-  for (const table of CHILD_TABLES) {
-    await tx.db
-      .delete(table)
-      .where(notInArray(table.childId, tx.db.select({ id: children.id }).from(children)));
-  }
+  // Their owner can still bring these back, and their records would not be pulled a second time.
+  const mayReturn = Object.entries(tx.settings.unseenDeletions).filter(
+    ([, deletedAt]) => deletedAt >= cutOff,
+  );
+  const kept = [
+    ...(await selectRecords(tx.db, 'children')).map(({ id }) => id),
+    ...mayReturn.map(([id]) => id),
+  ];
+  for (const table of CHILD_TABLES) await tx.db.delete(table).where(notInArray(table.childId, kept));
   await tx.changeSettings({ purgedAt: tx.now });
 }
 

@@ -21,9 +21,10 @@ export interface Settings extends Caregiver {
   /** Keys of the double-dose alerts that were settled on this phone. */
   settledAlerts: string[];
   purgedAt: Instant;
+  /** When each child was deleted of whom this phone has seen only the marker. */
+  unseenDeletions: Record<string, Instant>;
 
   syncEnabled: boolean;
-  caregiverName: string | null;
   family: Family | null;
   /** Children that the caregiver chose not to share with this family. */
   keptLocalIds: string[];
@@ -53,6 +54,7 @@ export const freshSettings = ({ newId, locale }: Device): Settings => ({
   voiceEnabled: true,
   settledAlerts: [],
   purgedAt: 0,
+  unseenDeletions: {},
   syncEnabled: false,
   caregiverName: null,
   ...NO_FAMILY,

@@ -32,11 +32,15 @@ export class Connection {
   }
 
   async signIn(): Promise<{ server: FamilyServer; uid: string }> {
-    const server = await this.open();
+    const opening = this.open();
+    const server = await opening;
     const uid = await within(SIGN_IN_TIMEOUT, server.signIn()).catch(() => {
       throw new ServerError('signed-out');
     });
-    if (uid !== this.store.settings.getState().uid) await this.store.changeSettings({ uid });
+    const isOpen = () => this.opening === opening;
+    if (isOpen() && uid !== this.store.settings.getState().uid) await this.store.changeSettings({ uid });
+    // Sync was switched off meanwhile.
+    if (!isOpen()) throw new ServerError('unreachable');
     return { server, uid };
   }
 

@@ -1,3 +1,4 @@
+import { DELETED_FROM_FAMILY } from '../../domain/family/family';
 import type { RecordKind, RecordTypes } from '../../domain/records';
 import { selectByIds } from '../store/rows';
 import type { Transaction } from '../store/Transaction';
@@ -5,15 +6,35 @@ import type { FamilyLink, SharedDocument } from './FamilyServer';
 
 type LocalRecord = RecordTypes[RecordKind];
 
-function serverCopyWins(theirs: SharedDocument, ours: LocalRecord, { uid, familyId }: FamilyLink): boolean {
-  // A child that was brought back for this phone alone is out of the family's reach.
-  if (theirs.deleted && 'familyId' in ours && ours.familyId !== familyId) return false;
-  if (ours.syncState === 'synced') return theirs.updatedAt > ours.updatedAt;
-  // An unsent change to another member's record can never be sent, however new it is.
-  return theirs.createdBy !== uid || theirs.updatedAt >= ours.updatedAt;
+/** A newer version of a dose that someone else has come to own. It can't replace theirs, so both count. */
+function correctionOf(theirs: SharedDocument, ours: LocalRecord): LocalRecord[] {
+  if (!('givenAt' in ours && 'givenAt' in theirs) || ours.deleted || ours.updatedAt <= theirs.updatedAt)
+    return [];
+  if (ours.givenAt === theirs.givenAt && ours.mg === theirs.mg && ours.medicine === theirs.medicine)
+    return [];
+  // Every phone that holds this version makes the same id.
+  return [{ ...ours, id: `${ours.id.slice(0, 48)}-${ours.updatedAt}`, syncState: 'pending' }];
 }
 
-/** Takes the server's documents where they win. A marker hides a row and keeps its contents. */
+function rowsToStore(
+  theirs: SharedDocument,
+  ours: LocalRecord | undefined,
+  { uid, familyId }: FamilyLink,
+): LocalRecord[] {
+  if (!ours) return theirs.deleted ? [] : [{ ...theirs, syncState: 'synced' }];
+  // A marker hides a row and keeps its contents.
+  const serverCopy: LocalRecord = { ...ours, ...theirs, syncState: 'synced' };
+  const isChild = 'familyId' in ours;
+  // Even where the family has the same profile, this phone's records of it are shared only on request.
+  if (isChild && ours.familyId !== familyId) return [];
+  if (ours.syncState === 'synced') return theirs.updatedAt > ours.updatedAt ? [serverCopy] : [];
+  if (theirs.createdBy === uid && ours.updatedAt > theirs.updatedAt) return [];
+  // Deleted while this phone was out of the family, or restored since: it may hold doses that still count.
+  if (isChild && theirs.deleted && !ours.deleted)
+    return [{ ...ours, familyId: DELETED_FROM_FAMILY, syncState: 'pending' }];
+  return [serverCopy, ...correctionOf(theirs, ours)];
+}
+
 export async function applyIncoming(
   tx: Transaction,
   link: FamilyLink,
@@ -23,12 +44,11 @@ export async function applyIncoming(
   if (documents.length === 0) return;
   const ids = documents.map(({ id }) => id);
   const local = new Map((await selectByIds(tx.db, kind, ids)).map((record) => [record.id, record]));
+  const rows = documents.flatMap((theirs) => rowsToStore(theirs, local.get(theirs.id), link));
+  await tx.put(kind, rows);
 
-  const winners = documents.flatMap((theirs): LocalRecord[] => {
-    const ours = local.get(theirs.id);
-    if (ours && !serverCopyWins(theirs, ours, link)) return [];
-    if (!theirs.deleted) return [{ ...theirs, syncState: 'synced' }];
-    return ours ? [{ ...ours, ...theirs, syncState: 'synced' }] : [];
-  });
-  await tx.put(kind, winners);
+  for (const { id, deleted, updatedAt } of kind === 'children' ? documents : []) {
+    if (deleted && !local.has(id))
+      await tx.changeSettings({ unseenDeletions: { ...tx.settings.unseenDeletions, [id]: updatedAt } });
+  }
 }

@@ -1,7 +1,7 @@
 import type { Family } from '../../domain/family/family';
 import { within } from '../async';
-import { shareChild } from '../services/children';
 import { eraseEverything } from '../services/housekeeping';
+import { shareChild } from '../services/sharing';
 import { loadProfiles } from '../store/childQueries';
 import { NO_FAMILY } from '../store/settings';
 import type { Store } from '../store/store';

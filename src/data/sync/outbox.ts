@@ -3,6 +3,7 @@ import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import { resolveMerges } from '../../domain/children/merges';
 import { isAuthor } from '../../domain/family/family';
 import { RECORD_KINDS, type Child, type RecordKind, type RecordTypes } from '../../domain/records';
+import { shareProfile } from '../services/sharing';
 import { selectRecords } from '../store/rows';
 import { childColumn, RECORD_TABLES, TIME_COLUMNS, type Database } from '../store/schema';
 import type { Transaction } from '../store/Transaction';
@@ -35,12 +36,13 @@ export async function countUnsent(db: Database, familyId: string) {
 
 /** Doses logged under a duplicate of a shared child are that child's, so the family must get them too. */
 async function shareDuplicates(tx: Transaction, familyId: string): Promise<void> {
-  for (const { child, duplicates } of resolveMerges(await selectRecords(tx.db, 'children'))) {
-    if (child.familyId !== familyId) continue;
-    for (const duplicate of duplicates) {
-      if (duplicate.familyId !== familyId) await tx.edit('children', duplicate, { familyId });
-    }
-  }
+  const unshared = resolveMerges(await selectRecords(tx.db, 'children'))
+    .filter(({ child }) => child.familyId === familyId)
+    .flatMap(({ duplicates }) => duplicates)
+    .find((duplicate) => duplicate.familyId !== familyId);
+  if (!unshared) return;
+  await shareProfile(tx, unshared);
+  await shareDuplicates(tx, familyId);
 }
 
 /**

@@ -42,32 +42,34 @@ export function restoreQuestions(inFile: Child[], onPhone: Child[]): RestoreQues
   };
 }
 
-/** Leaves out an entry that was logged again by hand, under the other profile of the same child. */
-function withoutRelogged<Entry extends LogEntry>(
-  arriving: Entry[],
+/** Pairs each arriving entry with the same event logged again by hand, under another profile of the same child. */
+function relogged<Entry extends LogEntry>(
   inFile: Entry[],
   onPhone: Entry[],
   children: Child[],
-) {
+): Map<string, Entry> {
+  const twins = new Map<string, Entry>();
   const merged = buildProfiles(children, []).filter(({ duplicates }) => duplicates.length > 0);
-  if (merged.length === 0) return arriving;
+  if (merged.length === 0) return twins;
   const eventOf = (entry: LogEntry) =>
     [
       findProfile(merged, entry.childId)?.id ?? entry.childId,
       floorToMinute(timeOf(entry)),
       isDose(entry) ? [entry.medicine, entry.mg] : entry.valueC,
     ].join();
-  const fileIds = new Set(inFile.map(({ id }) => id));
-  const phoneIds = new Set(onPhone.map(({ id }) => id));
-  const byHand = new Map(
-    onPhone.filter(({ id, deleted }) => !deleted && !fileIds.has(id)).map((entry) => [eventOf(entry), entry]),
-  );
-  const isRelogged = (entry: Entry) => {
-    const twin = byHand.get(eventOf(entry));
-    // One entry by hand stands for one in the file. A second in the file was a second dose.
-    return twin !== undefined && twin.childId !== entry.childId && byHand.delete(eventOf(entry));
+  const missingFrom = (others: Entry[]) => {
+    const ids = new Set(others.map(({ id }) => id));
+    return ({ id, deleted }: Entry) => !deleted && !ids.has(id);
   };
-  return arriving.filter((entry) => entry.deleted || phoneIds.has(entry.id) || !isRelogged(entry));
+  const byHand = new Map(onPhone.filter(missingFrom(inFile)).map((entry) => [eventOf(entry), entry]));
+  for (const entry of inFile.filter(missingFrom(onPhone))) {
+    const twin = byHand.get(eventOf(entry));
+    if (!twin || twin.childId === entry.childId) continue;
+    twins.set(entry.id, twin);
+    // One entry by hand stands for one in the file. A second in the file was a second dose.
+    byHand.delete(eventOf(entry));
+  }
+  return twins;
 }
 
 function newerRows<Row extends StoredRecord>(
@@ -85,8 +87,11 @@ function newerRows<Row extends StoredRecord>(
   });
 }
 
+/** A file never deletes a child: that takes a confirmation. */
 export const childrenToRestore = (inFile: Child[], onPhone: Child[], me: Caregiver): Child[] =>
-  newerRows(inFile, onPhone, (child) => canChange(child, child, me));
+  newerRows(inFile, onPhone, (child) => canChange(child, child, me)).filter(
+    (child) => !child.deleted || !isAmong(onPhone, child),
+  );
 
 /** The file's entries that are new or newer. `onPhone` already holds the restored and merged children. */
 export function entriesToRestore(
@@ -97,8 +102,20 @@ export function entriesToRestore(
   const { children } = onPhone;
   const mayReplace = (row: StoredRecord & { childId: string }) =>
     children.every((child) => child.id !== row.childId || canChange(row, child, me));
-  const log = <Entry extends LogEntry>(theirs: Entry[], ours: Entry[]) =>
-    withoutRelogged(newerRows(theirs, ours, mayReplace), theirs, ours, children);
+  const wasShared = ({ childId }: LogEntry) =>
+    inFile.children.some(({ id, familyId }) => id === childId && familyId !== null);
+
+  function log<Entry extends LogEntry>(theirs: Entry[], ours: Entry[]): Entry[] {
+    const twins = relogged(theirs, ours, children);
+    return newerRows(theirs, ours, mayReplace).flatMap((entry) => {
+      const twin = twins.get(entry.id);
+      if (!twin) return [entry];
+      // A family would send the file's copy again, so there the one by hand gives way.
+      const retired = { ...twin, deleted: true, updatedAt: twin.updatedAt + 1, syncState: 'pending' };
+      return wasShared(entry) && mayReplace(twin) ? [entry, retired] : [];
+    });
+  }
+
   return {
     profileEntries: newerRows(inFile.profileEntries, onPhone.profileEntries, mayReplace),
     doses: log(inFile.doses, onPhone.doses),

@@ -24,6 +24,9 @@ export function findDoubleDoses(
   // A child who was never shared has one caregiver, even if a backup brought an older phone's id.
   if (child.familyId === null) return [];
   const caregiverOf = (dose: Dose) => (isAuthor(dose, me) ? me.deviceId : dose.createdBy);
+  // In a new family one member owns every earlier dose, and only the names still differ.
+  const areTwoPeople = (a: Dose, b: Dose) =>
+    caregiverOf(a) !== caregiverOf(b) || (a.loggedBy ?? b.loggedBy) !== (b.loggedBy ?? a.loggedBy);
   const ordered = oldestFirst(doses, (dose) => dose.givenAt);
   return ordered
     .flatMap((later, index) =>
@@ -35,7 +38,7 @@ export function findDoubleDoses(
               (earlier) =>
                 later.givenAt - earlier.givenAt < DOSE_LIMITS[later.medicine].gap.hours * HOUR &&
                 earlier.medicine === later.medicine &&
-                caregiverOf(earlier) !== caregiverOf(later),
+                areTwoPeople(earlier, later),
             )
             .map((earlier) => ({ key: `${earlier.id}+${later.id}`, earlier, later })),
     )

@@ -2,6 +2,9 @@ import type { Child, Instant, StoredRecord } from '../records';
 
 export const INVITE_CODE_LENGTH = 8;
 
+/** The `familyId` of a child who was deleted from a family and lives on, on this phone alone. */
+export const DELETED_FROM_FAMILY = 'deleted';
+
 export interface Family {
   id: string;
   /** In order of joining. */
@@ -16,6 +19,7 @@ export interface Family {
 export interface Caregiver {
   deviceId: string;
   uid: string | null;
+  caregiverName: string | null;
   family: Pick<Family, 'id'> | null;
 }
 

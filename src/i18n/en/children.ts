@@ -98,5 +98,14 @@ export const children = {
     done: 'Profiles merged',
     merged: 'Merged profiles',
     separate: 'Separate {{name}} again',
+    separateBody:
+      'Whatever was logged since the merge stays with {{name}}. Log again any recent dose that belongs to the other child.',
+    separateConfirm: 'Separate',
+    shareTitle: 'Share {{name}}’s records?',
+    shareBody: 'All of this child’s readings and doses go to the family’s phones, and can’t be called back.',
+    shareConfirm: 'Merge and share',
+    brokenTitle: 'Recent doses may be missing',
+    brokenBody:
+      '{{name}} was merged with a profile that has been deleted, along with its doses. Ask the other caregivers before you give one.',
   },
 } as const;

@@ -16,7 +16,7 @@ export const dosing = {
     next: 'Next {{when}}',
     notBefore: 'Also wait {{wait}}, until {{time}}',
     gap: '{{hours, number}} h gap',
-    dailyLimit: 'daily limit reached',
+    dailyLimit: 'daily limit',
     upTo: 'Up to {{amount}}',
     followPack: 'Follow the dose on the pack',
     count: '{{given, number}} of {{most, number}} doses',

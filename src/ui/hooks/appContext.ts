@@ -44,5 +44,5 @@ export const useSetting = <Key extends keyof Settings>(key: Key): Settings[Key] 
 export const useCaregiver = () =>
   useStore(
     useServices().store.settings,
-    useShallow(({ deviceId, uid, family }) => ({ deviceId, uid, family })),
+    useShallow(({ deviceId, uid, caregiverName, family }) => ({ deviceId, uid, caregiverName, family })),
   );

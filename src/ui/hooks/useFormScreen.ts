@@ -56,7 +56,7 @@ export function useFormScreen<Values extends FieldValues>(
   });
 
   usePreventRemove(formState.isDirty, async ({ data }) => {
-    const question = { title: t('form.discardTitle'), body: t('form.discardBody') };
+    const question = { title: t('form.discardTitle'), body: t('form.discardBody'), tone: 'error' } as const;
     if (finished.current || (await confirm(question, t('form.discard'), t('form.keepEditing'))))
       navigation.dispatch(data.action);
   });

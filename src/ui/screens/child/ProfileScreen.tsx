@@ -14,6 +14,7 @@ import { ChildAvatar } from '../../components/ChildAvatar';
 import { forRouteChild, type ChildScreenProps } from '../../components/childScreens';
 import { StackScreen } from '../../components/Screen';
 import { useCaregiver, useWords } from '../../hooks/appContext';
+import { useDialogs } from '../../hooks/useDialogs';
 import { useNow } from '../../hooks/useNow';
 import { useTask } from '../../hooks/useTask';
 import { Button } from '../../primitives/Button';
@@ -23,6 +24,8 @@ import { ListRow } from '../../primitives/ListRow';
 import { Text } from '../../primitives/Text';
 import { usePalette } from '../../theme/theme';
 import { Weighings } from './Weighings';
+
+const LONG_NAME = 14;
 
 function MedicineLimits({ overview, medicine }: ChildScreenProps & { medicine: Medicine }) {
   const words = useWords();
@@ -62,7 +65,8 @@ export const ProfileScreen = forRouteChild(function Profile({ overview }) {
   const { t } = words;
   const navigation = useNavigation();
   const me = useCaregiver();
-  const { change } = useTask();
+  const { run, write } = useTask();
+  const { confirm } = useDialogs();
   const { child } = overview;
   const childId = child.id;
   const avoided = MEDICINES.filter((medicine) => medicine in child.avoid).map((medicine) =>
@@ -78,11 +82,20 @@ export const ProfileScreen = forRouteChild(function Profile({ overview }) {
     />
   );
 
+  async function separate(id: string, name: string) {
+    const label = t('merge.separate', { name });
+    const agreed = await confirm(
+      { title: `${label}?`, body: t('merge.separateBody', { name: child.name }), icon: 'merge' },
+      t('merge.separateConfirm'),
+    );
+    if (agreed) await write((tx) => undoMerge(tx, id));
+  }
+
   return (
     <StackScreen title={t('profile.title')} footer={edit}>
       <Card style={styles.hero}>
         <ChildAvatar child={child} large />
-        <Text variant="title" centred>
+        <Text variant={child.name.length > LONG_NAME ? 'heading' : 'title'} centred>
           {child.name}
         </Text>
         <Text variant="small" tone="second" centred>
@@ -109,7 +122,7 @@ export const ProfileScreen = forRouteChild(function Profile({ overview }) {
               kind="secondary"
               icon="merge"
               label={t('merge.separate', { name })}
-              onPress={() => void change((tx) => undoMerge(tx, id))}
+              onPress={() => void run(() => separate(id, name))}
             />
           ))}
         </Section>

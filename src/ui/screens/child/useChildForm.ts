@@ -1,4 +1,5 @@
-import { addChild, editChild, keepChildLocal, shareChild } from '../../../data/services/children';
+import { addChild, editChild } from '../../../data/services/children';
+import { keepChildLocal, shareChild } from '../../../data/services/sharing';
 import { birthDateProblem } from '../../../domain/children/age';
 import { looksLikeSameChild } from '../../../domain/children/merges';
 import type { ChildProfile } from '../../../domain/children/profile';

@@ -1,6 +1,7 @@
 import { settleDoubleDose } from '../../../data/services/doses';
 import { deleteEntry } from '../../../data/services/entries';
 import { findDoubleDoses, type DoubleDose } from '../../../domain/dosing/doubleDose';
+import { canChange } from '../../../domain/family/family';
 import { medicineName } from '../../../i18n/dosePhrases';
 import { otherAuthor, whoGave } from '../../../i18n/limitPhrases';
 import type { ChildScreenProps } from '../../components/childScreens';
@@ -29,7 +30,7 @@ export function DoubleDoseAlert({ overview: { child, doses } }: ChildScreenProps
 
   async function oneDose({ later }: DoubleDose) {
     const who = otherAuthor(words, later, child, me);
-    if (who)
+    if (who && !canChange(later, child, me))
       return tell({
         title: t('doubleDose.theirsTitle', { who }),
         body: t('doubleDose.theirsBody'),

@@ -1,13 +1,17 @@
+import { undoMerge } from '../../../data/services/children';
 import { looksLikeSameChild } from '../../../domain/children/merges';
+import { canChange } from '../../../domain/family/family';
 import { isClockWrong } from '../../../domain/family/syncStatus';
 import { MINUTE } from '../../../domain/time';
-import { clockTime, duration } from '../../../i18n/timePhrases';
+import { clockErrorText } from '../../../i18n/syncPhrases';
+import { clockTime } from '../../../i18n/timePhrases';
 import type { ChildScreenProps } from '../../components/childScreens';
 import { ReminderProblem } from '../../components/ReminderProblem';
-import { useWords } from '../../hooks/appContext';
+import { useCaregiver, useWords } from '../../hooks/appContext';
 import { useProfiles, useSyncStatus } from '../../hooks/queries';
 import { useMerging } from '../../hooks/useMerging';
 import { useNow } from '../../hooks/useNow';
+import { useTask } from '../../hooks/useTask';
 import { Notice } from '../../primitives/Notice';
 import { SharingQuestions, useUndecidedChildren } from '../family/SharingQuestions';
 
@@ -21,6 +25,8 @@ export function RecordBanners({ overview: { child, doses } }: ChildScreenProps) 
   const status = useSyncStatus();
   const now = useNow();
   const { canMergeWith, merge } = useMerging(child);
+  const me = useCaregiver();
+  const { change } = useTask();
   const undecided = useUndecidedChildren();
   const twin = useProfiles().find((other) => other !== child && looksLikeSameChild(other, child));
   const futureDose = doses.find(({ givenAt }) => givenAt > now + NOTICEABLY_AHEAD);
@@ -28,6 +34,18 @@ export function RecordBanners({ overview: { child, doses } }: ChildScreenProps) 
   return (
     <>
       <SharingQuestions />
+      {child.mergedInto !== null && !child.ids.includes(child.mergedInto) && (
+        <Notice
+          tone="warning"
+          title={t('merge.brokenTitle')}
+          body={t('merge.brokenBody', { name: child.name })}
+          action={
+            canChange(child, child, me)
+              ? { label: t('actions.ok'), onPress: () => void change((tx) => undoMerge(tx, child.id)) }
+              : null
+          }
+        />
+      )}
       {twin && undecided.length === 0 && (
         <Notice
           tone="warning"
@@ -40,9 +58,7 @@ export function RecordBanners({ overview: { child, doses } }: ChildScreenProps) 
         <Notice
           tone="warning"
           icon="clock"
-          title={t('sync.clockTitle', {
-            span: duration(words, Math.round(Math.abs(status.clockError) / MINUTE)),
-          })}
+          title={clockErrorText(words, status)}
           body={t('sync.clockBody')}
         />
       )}

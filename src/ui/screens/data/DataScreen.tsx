@@ -29,7 +29,8 @@ function ExportButton() {
 
 function EraseButton() {
   const { t } = useWords();
-  const { family } = useServices();
+  const { family, sync } = useServices();
+  const wasSyncing = useSetting('syncEnabled');
   const isInFamily = useSetting('family') !== null;
   const { run, busy } = useTask();
   const { confirm } = useDialogs();
@@ -54,8 +55,9 @@ function EraseButton() {
       ))
     )
       return;
-    if (isInFamily && !((await sendBeforeParting()) && (await leaveOrInsist()))) return;
-    await family.erasePhone();
+    const hasParted = !isInFamily || ((await sendBeforeParting()) && (await leaveOrInsist()));
+    // Parting needs the server, so it switches sync on.
+    await (hasParted ? family.erasePhone() : sync.setEnabled(wasSyncing));
   }
 
   return (

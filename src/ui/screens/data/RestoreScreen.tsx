@@ -3,11 +3,12 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { restoreBackup, type OpenedBackup } from '../../../data/backup/backup';
 import { buildProfiles } from '../../../domain/children/profile';
+import { isShared } from '../../../domain/family/family';
 import type { LogEntry } from '../../../domain/records';
 import { dotted } from '../../../i18n/words';
 import { ChildAvatar } from '../../components/ChildAvatar';
 import { StackScreen } from '../../components/Screen';
-import { useWords } from '../../hooks/appContext';
+import { useCaregiver, useWords } from '../../hooks/appContext';
 import { useTask } from '../../hooks/useTask';
 import { Button } from '../../primitives/Button';
 import { Section } from '../../primitives/Layout';
@@ -23,6 +24,7 @@ const toggled = <Item,>(items: Item[], item: Item, on: boolean) =>
 function RestorePreview({ backup, questions }: OpenedBackup) {
   const { t, format } = useWords();
   const navigation = useNavigation();
+  const me = useCaregiver();
   const { run, write, busy } = useTask();
   const [bringBack, setBringBack] = useState(questions.bringBack);
   const [sameChild, setSameChild] = useState(questions.sameChild.filter(({ likely }) => likely));
@@ -78,7 +80,11 @@ function RestorePreview({ backup, questions }: OpenedBackup) {
               key={match.restored.id + match.existing.id}
               icon="merge"
               title={t('restore.same', { restored: match.restored.name, existing: match.existing.name })}
-              detail={t('restore.sameDetail')}
+              detail={t(
+                isShared(match.existing, me) || isShared(match.restored, me)
+                  ? 'restore.sameSharedDetail'
+                  : 'restore.sameDetail',
+              )}
               value={sameChild.includes(match)}
               onChange={(on) => setSameChild(toggled(sameChild, match, on))}
             />

@@ -1,4 +1,4 @@
-import { askAgainAboutChild } from '../../../data/services/children';
+import { askAgainAboutChild } from '../../../data/services/sharing';
 import { isShared, type Family } from '../../../domain/family/family';
 import { badgeText, lastSyncedText } from '../../../i18n/syncPhrases';
 import { ChildAvatar } from '../../components/ChildAvatar';

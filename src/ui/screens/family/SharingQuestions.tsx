@@ -1,10 +1,11 @@
-import { keepChildLocal, mergeChildren, shareChild } from '../../../data/services/children';
+import { keepChildLocal, shareChild } from '../../../data/services/sharing';
 import { looksLikeSameChild } from '../../../domain/children/merges';
 import type { ChildProfile } from '../../../domain/children/profile';
 import { isShared } from '../../../domain/family/family';
 import { ageText } from '../../../i18n/childPhrases';
 import { useCaregiver, useSetting, useWords } from '../../hooks/appContext';
 import { useProfiles } from '../../hooks/queries';
+import { useMerging } from '../../hooks/useMerging';
 import { useNow } from '../../hooks/useNow';
 import { useTask } from '../../hooks/useTask';
 import { Button } from '../../primitives/Button';
@@ -18,15 +19,14 @@ export function useUndecidedChildren(): ChildProfile[] {
   return useProfiles().filter((child) => hasPulled && !isShared(child, me) && !kept.includes(child.id));
 }
 
-export function SharingQuestions() {
+function SharingQuestion({ child }: { child: ChildProfile }) {
   const words = useWords();
   const { t } = words;
   const me = useCaregiver();
   const now = useNow();
   const { change } = useTask();
   const shared = useProfiles().filter((profile) => isShared(profile, me));
-  const [child] = useUndecidedChildren();
-  if (!child) return null;
+  const { merge } = useMerging(child);
   const { id, name } = child;
   return (
     <Notice
@@ -41,7 +41,7 @@ export function SharingQuestions() {
           kind={looksLikeSameChild(other, child) ? 'primary' : 'secondary'}
           label={t('merge.sameAs', { name: other.name })}
           detail={t('family.inFamily', { age: ageText(words, other.birthDate, now) })}
-          onPress={() => void change((tx) => mergeChildren(tx, id, other.id))}
+          onPress={() => void merge(other)}
         />
       ))}
       <Button
@@ -56,4 +56,10 @@ export function SharingQuestions() {
       />
     </Notice>
   );
+}
+
+/** One child at a time. */
+export function SharingQuestions() {
+  const [child] = useUndecidedChildren();
+  return child && <SharingQuestion key={child.id} child={child} />;
 }

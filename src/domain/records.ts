@@ -17,10 +17,10 @@ export const TEMPERATURE_UNITS = ['C', 'F'] as const;
 export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
 
 export const PROFILE_ENTRY_KINDS = ['weight', 'avoid', 'avoidLifted', 'adviceTaken'] as const;
-export type ProfileEntryKind = (typeof PROFILE_ENTRY_KINDS)[number];
+type ProfileEntryKind = (typeof PROFILE_ENTRY_KINDS)[number];
 
 export const SYNC_STATES = ['pending', 'synced', 'conflict'] as const;
-export type SyncState = (typeof SYNC_STATES)[number];
+type SyncState = (typeof SYNC_STATES)[number];
 
 export const MAX_LENGTH = { name: 40, note: 500, reason: 200 } as const;
 export const CHILD_COLOUR_COUNT = 6;

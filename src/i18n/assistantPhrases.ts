@@ -13,13 +13,15 @@ import type { Words } from './words';
 
 export function sayStatus(words: Words, { name }: Child, status: DoseStatus, now: Instant): string {
   const { t } = words;
-  const { restriction, wait, lastDose } = status;
+  const { restriction, wait, lastDose, suggestion } = status;
   const names = { name, medicine: medicineWord(words, status.medicine) };
   const last = lastDose
     ? t('assistant.lastDose', { ...names, when: when(words, lastDose.givenAt, now) })
     : t('assistant.noDose', names);
   if (restriction)
     return `${t(`status.${restriction.kind}`)}. ${restrictionReason(words, restriction)}. ${last}`;
+  if (suggestion?.limitedByDailyCap)
+    return `${t('assistant.allowedInPart', { mg: mgText(words, suggestion.highMg) })} ${last}`;
   if (!wait) return `${t('status.allowed')}. ${last}`;
   const notYet = t('assistant.notYet', { when: when(words, wait.until, now) });
   return `${notYet} ${wait.heldBy === 'gap' ? last : t('assistant.dailyLimit', names)}`;

@@ -40,7 +40,7 @@ export function createFormat({ tag, decimalSeparator, uses24HourClock }: Locale)
     weekday: dates({ weekday: 'short' }),
     day: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
     date: dates({ day: 'numeric', month: 'long', year: 'numeric' }),
-    timeZone: () => new Intl.DateTimeFormat(tag).resolvedOptions().timeZone,
+    timeZone: () => new Intl.DateTimeFormat(tag).resolvedOptions().timeZone.replace(/_/g, ' '),
   };
 }
 

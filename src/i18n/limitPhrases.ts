@@ -35,6 +35,8 @@ export function statusHeadline(words: Words, { restriction, wait }: DoseStatus, 
 export const waitText = (words: Words, wait: Wait, medicine: Medicine, now: Instant): string =>
   dotted(
     words.t('status.next', { when: when(words, wait.until, now) }),
+    new Date(wait.until).getTimezoneOffset() !== new Date(now).getTimezoneOffset() &&
+      words.t('time.afterClockChange'),
     wait.heldBy === 'gap'
       ? words.t('status.gap', { hours: DOSE_LIMITS[medicine].gap.hours })
       : words.t('status.dailyLimit'),

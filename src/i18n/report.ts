@@ -66,7 +66,7 @@ function keyFacts(
   };
   const describeReading = (reading: Reading): [string, string] => [
     temperatureText(words, reading, unit),
-    dotted(stamp(words, reading.takenAt), t(`method.${reading.method}`)),
+    `${stamp(words, reading.takenAt)} (${t(`method.${reading.method}`).toLowerCase()})`,
   ];
   return [
     fact(t('report.weight'), child.weighings[0], ({ weightKg, recordedAt }) => [
@@ -89,6 +89,14 @@ function keyFacts(
         ],
       ),
     ),
+    ...illness.overDailyLimit.map(({ medicine, mg, until }) => ({
+      label: t('report.overDailyLimit', { medicine: medicineWord(words, medicine) }),
+      value: mgText(words, mg),
+      detail: dotted(
+        mgPerKgText(words, mg, child.weightKg),
+        t('report.dayUntil', { time: stamp(words, until) }),
+      ),
+    })),
     ...MEDICINES.flatMap((medicine) => {
       const detail = child.avoid[medicine];
       return detail === undefined

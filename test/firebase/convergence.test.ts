@@ -40,7 +40,9 @@ test.each(SEEDS)('three phones converge with nothing lost, doubled or revived: s
     if (entry) entry.deletion = await phone.app.run(deleteEntry, entry.kind, entry.id);
   }
   async function undoRemoval(phone, entry = own(phone, true)) {
-    if (entry) entry.deletion = await phone.app.run(undoChange, entry.deletion);
+    if (!entry) return;
+    await phone.app.run(undoChange, entry.deletion);
+    entry.deletion = null;
   }
   const weigh = (phone) => phone.app.run(recordWeight, childId, 20 + Math.floor(random() * 100) / 10);
   const toggleLink = (phone) => phone.setOffline(!phone.offline);

@@ -3,14 +3,14 @@ import { WITH_TOOLS } from './support/openPhone';
 import { expect, ONE_YEAR_OLD, test } from './support/test';
 
 for (const [medicine, next, reply] of [
-  ['paracetamol', '14:00', 'Logged 120 mg of paracetamol for Ada: 5 mL of 120 mg in 5 mL.'],
-  ['ibuprofen', '16:00', 'Logged 100 mg of ibuprofen for Ada: 5 mL of 100 mg in 5 mL.'],
+  ['paracetamol', '14:00', 'Logged 120 mg of paracetamol for Ada: 5 mL, at a strength of 120 mg in 5 mL.'],
+  ['ibuprofen', '16:00', 'Logged 100 mg of ibuprofen for Ada: 5 mL, at a strength of 100 mg in 5 mL.'],
 ]) {
   test(`"Log ${medicine}" refuses, then saves, and the open screen follows`, async ({ newPhone }) => {
     const phone = await newPhone(WITH_TOOLS);
     expect(await phone.say(`Log ${medicine}`)).toMatch(/^Open Feverlight first/);
     await phone.start(ONE_YEAR_OLD);
-    expect(await phone.say(`Log ${medicine}`)).toMatch(/no recent amount.*Nothing was recorded/);
+    expect(await phone.say(`Log ${medicine}`)).toMatch(/no such dose.*Nothing was recorded/);
     await phone.logDose({ medicine });
     expect(await phone.say(`Log ${medicine}`)).toMatch(
       new RegExp(`^Not yet allowed, next at ${next}.*Nothing was recorded.$`),

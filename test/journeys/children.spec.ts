@@ -1,3 +1,4 @@
+import { sampleFamily } from '../../dev/tools/sampleFamily';
 import { at } from '../support/builders';
 import { expect, FIVE_YEAR_OLD, ONE_YEAR_OLD, test } from './support/test';
 
@@ -125,4 +126,16 @@ test('deleting asks first, and the last child’s deletion lands on Add Child', 
   await expect(phone.field('Name')).toHaveValue('Ada');
   await phone.tap('Delete child', 'Delete');
   await expect(phone.button('Restore a backup')).toBeVisible();
+});
+
+test('a double tap on a weighing’s bin removes one weighing', async ({ phone }) => {
+  await phone.startFrom(sampleFamily(at('10:00')));
+  await phone.openProfile();
+  // With the stopwatch stopped, the two taps are a double tap however busy the machine is.
+  await phone.page.evaluate(() => (performance.now = () => 0));
+  await phone.tap(/^Remove 16 kg/);
+  await expect(phone.text('Weighing removed')).toBeVisible();
+  await phone.tap(/^Remove 15.1 kg/, 'Close');
+  await phone.page.reload();
+  await phone.showsChild('15.1 kg');
 });

@@ -131,7 +131,7 @@ test('75 mg/kg raises a banner that stays until advice is taken', async ({ phone
   await phone.returnAt(at('10:00', 2));
   await expect(phone.alert('Get medical advice now')).toContainText('840 mg');
   await expect(phone.card('paracetamol')).toContainText('Ask a doctor first');
-  await phone.tap('We got advice');
+  await phone.tap('We got advice', 'Yes, we did');
   await expect(phone.card('paracetamol')).toContainText('Allowed now');
 });
 

@@ -135,7 +135,7 @@ export const TOURS = {
     await see(phone, 'dose-advice');
     await phone.tap('OK');
     await see(phone, 'dashboard-excess');
-    await phone.tap('We got advice');
+    await phone.tap('We got advice', 'Yes, we did');
     await see(phone, 'dashboard-daily-limit');
   },
 

@@ -122,6 +122,13 @@ test('tablets are mg each times how many, in halves', () => {
     volumeMl: null,
     mg: 375,
   });
+  expect(['½', '1/2', '1½', '1 1/2', '11/2'].map((text) => parseAmount(text, 'tablet').value)).toEqual([
+    0.5,
+    0.5,
+    1.5,
+    1.5,
+    undefined,
+  ]);
   expect(parseAmount('0.3', 'suppository')).toEqual({ problem: 'notHalves' });
 });
 

@@ -22,7 +22,9 @@ describe('"Log paracetamol"', () => {
   test('repeats the last dose, and its reminder is set before the reply', async () => {
     const phone = await afterOneDose(at('14:00'));
     await phone.reminders.setEnabled(true);
-    expect(await hear(phone, LOG)).toBe('Logged 120 mg of paracetamol for Ada: 5 mL of 120 mg in 5 mL.');
+    expect(await hear(phone, LOG)).toBe(
+      'Logged 120 mg of paracetamol for Ada: 5 mL, at a strength of 120 mg in 5 mL.',
+    );
     expect(phone.world.reminders).toMatchObject([{ at: at('18:00') }]);
   });
 
@@ -32,6 +34,17 @@ describe('"Log paracetamol"', () => {
       'Not yet allowed, next at 14:00. Ada last had paracetamol at 10:00. Nothing was recorded.',
     );
     expect(await doseCount(phone)).toBe(1);
+  });
+
+  test('does not repeat a dose that no longer fits the daily limit, and says what is left', async () => {
+    const phone = await testPhone({ now: at('20:00') });
+    const ada = await phone.addChild();
+    for (const time of ['06:00', '10:00', '14:00'])
+      await phone.dose(ada, { amount: 6.8, time: { at: at(time) } });
+    expect(await hear(phone, { ...LOG, command: 'doseStatus' })).toMatch(
+      /^Allowed now, but only 110.4 mg is left/,
+    );
+    expect(await hear(phone, LOG)).toMatch(/Nothing was recorded/);
   });
 
   test('speaks the local name and clock', async () => {
@@ -74,6 +87,8 @@ describe('"Log temperature"', () => {
     ['101.3', 38.5],
     ['It’s 38.5 degrees.', 38.5],
     ['101.3°F', 38.5],
+    ['38 point five', 38.5],
+    ['38 and a half', 38.5],
     ['39', 39],
   ])('understands "%s"', (speech, valueC) => {
     expect(parseSpokenTemperature(speech).value.valueC).toBe(valueC);

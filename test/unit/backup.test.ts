@@ -139,6 +139,14 @@ test.each([
   ['name,weight\nAda,10', { cause: 'foreign' }],
   ['{"name": "a package"}', { cause: 'foreign' }],
   ['null', { cause: 'foreign' }],
+  [FILE.replace('2025-11-01', '2028-11-01'), { cause: 'damaged', field: 'children › #1 › birthDate' }],
+  [
+    JSON.stringify({
+      ...minimal(),
+      doses: [...minimal().doses, ...minimal({ givenAt: '2027-01-11T04:00Z' }).doses],
+    }),
+    { cause: 'damaged', field: 'doses › #2 › id' },
+  ],
   ['{"formatVersion": 2}', { cause: 'newer' }],
   [fileWith({ givenAt: '2027-01-11T08:00:00' }), { cause: 'damaged', field: 'doses › #1 › givenAt' }],
   [fileWith({ mg: 12 }), { cause: 'damaged', field: 'doses › #1 › mg' }],

@@ -1,5 +1,5 @@
 import { parseDecimal } from '../../src/domain/input/decimal';
-import { entryTimeProblem, intendedTime } from '../../src/domain/input/entryTime';
+import { correctedTime, entryTimeProblem, intendedTime } from '../../src/domain/input/entryTime';
 import { at } from '../support/builders';
 
 test.each([
@@ -40,6 +40,16 @@ describe('the time of an entry', () => {
 
   test('is last night when 23:50 is picked at 00:10', () =>
     expect(intendedTime(at('23:50'), at('00:10'))).toBe(at('23:50', -1)));
+
+  test('is today again when that is corrected to 00:05, but not when it is corrected to 22:00', () => {
+    expect(correctedTime(at('00:05', -1), at('00:10'))).toBe(at('00:05'));
+    expect(correctedTime(at('22:00', -1), at('00:10'))).toBe(at('22:00', -1));
+  });
+
+  test('is the later one of an hour that came twice', () => {
+    const [first, second, now] = ['00:30', '01:30', '01:40'].map((time) => Date.parse(`2027-10-31T${time}Z`));
+    expect([intendedTime(first, now), intendedTime(first, second - 1)]).toEqual([second, first]);
+  });
 
   test('is not moved to yesterday by a slip between a.m. and p.m.', () => {
     expect(intendedTime(at('20:55'), at('09:00'))).toBe(at('20:55'));

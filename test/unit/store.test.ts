@@ -40,6 +40,13 @@ describe('saving a dose', () => {
     expect((await phone.dose(ada, { amount: 7 })).dose.overrideReason).toBe('Already given');
   });
 
+  test('lets a note be added to a dose that a later one came too close to', async () => {
+    const { dose } = await phone.dose(ada, { time: { at: at('09:00') } });
+    await phone.dose(ada);
+    const edit = await phone.tryDose(ada, { id: dose.id, time: { at: dose.givenAt }, note: 'With milk' });
+    expect(edit.dose).toMatchObject({ note: 'With milk', overrideReason: null });
+  });
+
   test('refuses a future time', async () => {
     expect(await phone.tryDose(ada, { time: { at: at('10:01') } })).toEqual({
       outcome: 'badTime',
@@ -75,6 +82,7 @@ test('undo takes back a save, an edit and a delete, each as a newer write', asyn
   expect(await stored()).toEqual({ ...saved.dose, updatedAt: saved.dose.updatedAt + 4 });
   await phone.run(undoChange, saved.change);
   expect((await stored()).deleted).toBe(true);
+  expect((await phone.overview(ada)).medicineSettings).toEqual([]);
 });
 
 test('a correction of the weight holds even if the clock has gone back', async () => {

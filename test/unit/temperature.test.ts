@@ -25,6 +25,7 @@ test.each([
   ['109.5', 'F', 'outOfRange'],
   ['101.3', 'C', 'otherUnit'],
   ['38,5', 'F', 'otherUnit'],
+  ['385', 'C', 'missingPoint'],
   ['38.5.', 'C', 'notANumber'],
   ['38,5 °C', 'C', undefined],
 ])('"%s" °%s has the problem %s', (text, unit, problem) => {

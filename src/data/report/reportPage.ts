@@ -52,7 +52,7 @@ th { border-color: #111; }
 td:first-child { white-space: nowrap; }
 tr { break-inside: avoid; }
 footer { margin-top: 12px; }
-@media print { body { padding: 0; } }`;
+@media print { body { padding: 0; } td:nth-child(2) { white-space: nowrap; } }`;
 
 const path = ({
   d,

@@ -1,7 +1,8 @@
 import { measuresOf } from '../../domain/dosing/amount';
-import { breachKeys, checkDose, type DoseCheck } from '../../domain/dosing/checkDose';
+import { breachKeys, checkDose, isSameDose, type DoseCheck } from '../../domain/dosing/checkDose';
 import type { Strength } from '../../domain/dosing/strength';
 import { entryTimeProblem, resolveEntryTime } from '../../domain/input/entryTime';
+import { optionalText } from '../../domain/input/text';
 import type { Dose, Medicine, MedicineSetting } from '../../domain/records';
 import { floorToMinute } from '../../domain/time';
 import { loadDosesAround } from '../store/childQueries';
@@ -35,12 +36,13 @@ export async function saveDose(tx: Transaction, draft: DoseDraft): Promise<DoseO
   const proposed = { ...fields, ...measuresOf(draft.amount, strength), medicine, givenAt };
   const doses = await loadDosesAround(tx.db, child.ids, givenAt, now);
   const check = checkDose({ child, medicine, doses, region: tx.device.locale.region, now }, proposed);
-  const covered = override?.reason.trim() ? override.covers : [];
-  if (breachKeys(check).some((key) => !covered.includes(key))) return { outcome: 'blocked', check };
+  const reason = optionalText(override?.reason ?? '');
+  const isCovered = breachKeys(check).every((key) => reason && override?.covers.includes(key));
+  if (!isCovered && !isSameDose(change.before, proposed)) return { outcome: 'blocked', check };
 
   const dose = {
     ...proposed,
-    overrideReason: override && check.level !== 'clear' ? override.reason.trim() : null,
+    overrideReason: check.level === 'clear' ? null : reason,
   };
   await tx.put('doses', [dose]);
 

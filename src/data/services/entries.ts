@@ -1,7 +1,10 @@
+import { and, eq, notExists } from 'drizzle-orm';
+
 import type { EntryTime, EntryTimeProblem } from '../../domain/input/entryTime';
-import type { EntryKind, RecordTypes } from '../../domain/records';
+import type { Dose, EntryKind, RecordTypes } from '../../domain/records';
 import type { LogKind } from '../store/childQueries';
 import { selectById } from '../store/rows';
+import { doses, medicineSettings } from '../store/schema';
 import type { Transaction } from '../store/Transaction';
 import { requireChild, requireOwnership } from './refusals';
 
@@ -47,15 +50,30 @@ async function ownEntry(tx: Transaction, kind: EntryKind, id: string) {
   return entry;
 }
 
+/** With no dose left to compare it with, a strength that was picked by mistake would be assumed again. */
+async function forgetUnusedBottle(tx: Transaction, { childId, medicine }: Dose) {
+  const given = tx.db
+    .select({ id: doses.id })
+    .from(doses)
+    .where(and(eq(doses.childId, childId), eq(doses.deleted, false), eq(doses.medicine, medicine)));
+  await tx.db
+    .delete(medicineSettings)
+    .where(
+      and(eq(medicineSettings.childId, childId), eq(medicineSettings.medicine, medicine), notExists(given)),
+    );
+}
+
 export async function deleteEntry(tx: Transaction, kind: EntryKind, id: string): Promise<EntryChange> {
   const before = await ownEntry(tx, kind, id);
   if (before) await tx.remove(kind, before);
+  if (before && 'givenAt' in before) await forgetUnusedBottle(tx, before);
   return { kind, id, before };
 }
 
 /** A newer write, not a rollback: the change may have reached another phone already. */
-export async function undoChange(tx: Transaction, { kind, id, before }: EntryChange): Promise<void> {
+export async function undoChange(tx: Transaction, { kind, id, before }: EntryChange): Promise<EntryChange> {
+  if (!before || before.deleted) return deleteEntry(tx, kind, id);
   const current = await ownEntry(tx, kind, id);
-  if (!current) return;
-  await (before && !before.deleted ? tx.edit(kind, current, before) : tx.remove(kind, current));
+  if (current) await tx.edit(kind, current, before);
+  return { kind, id, before: current };
 }

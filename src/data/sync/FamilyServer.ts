@@ -3,9 +3,9 @@ import type { Instant, RecordKind, RecordTypes, StoredRecord } from '../../domai
 import type { Unsubscribe } from '../async';
 
 /** What stands on the server for a deleted record. It holds no health data. */
-export type DeleteMarker = Omit<StoredRecord, 'syncState' | 'deleted'> & { deleted: true; childId?: string };
+type DeleteMarker = Omit<StoredRecord, 'syncState' | 'deleted'> & { deleted: true; childId?: string };
 
-export type LiveDocument = { [Kind in RecordKind]: Omit<RecordTypes[Kind], 'syncState'> }[RecordKind] & {
+type LiveDocument = { [Kind in RecordKind]: Omit<RecordTypes[Kind], 'syncState'> }[RecordKind] & {
   deleted: false;
 };
 

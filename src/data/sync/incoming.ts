@@ -1,3 +1,4 @@
+import { isSameDose } from '../../domain/dosing/checkDose';
 import { DELETED_FROM_FAMILY } from '../../domain/family/family';
 import type { RecordKind, RecordTypes } from '../../domain/records';
 import { selectByIds } from '../store/rows';
@@ -10,8 +11,7 @@ type LocalRecord = RecordTypes[RecordKind];
 function correctionOf(theirs: SharedDocument, ours: LocalRecord): LocalRecord[] {
   if (!('givenAt' in ours && 'givenAt' in theirs) || ours.deleted || ours.updatedAt <= theirs.updatedAt)
     return [];
-  if (ours.givenAt === theirs.givenAt && ours.mg === theirs.mg && ours.medicine === theirs.medicine)
-    return [];
+  if (isSameDose(ours, theirs)) return [];
   // Every phone that holds this version makes the same id.
   return [{ ...ours, id: `${ours.id.slice(0, 48)}-${ours.updatedAt}`, syncState: 'pending' }];
 }

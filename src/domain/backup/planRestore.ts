@@ -1,14 +1,14 @@
-import { looksLikeSameChild, resolveMerges } from '../children/merges';
+import { haveSameName, looksLikeSameChild, resolveMerges } from '../children/merges';
 import { buildProfiles, findProfile } from '../children/profile';
 import { canChange, type Caregiver } from '../family/family';
 import { isDose, timeOf, type Child, type LogEntry, type StoredRecord } from '../records';
 import { floorToMinute } from '../time';
 import type { AllData } from './writeBackup';
 
-export interface ChildMatch {
+interface ChildMatch {
   restored: Child;
   existing: Child;
-  /** The name matches too. With only a birth date in common they may be twins. */
+  /** Both the name and the birth date match. With one in common they may be twins or cousins. */
   likely: boolean;
 }
 
@@ -26,7 +26,7 @@ export function restoreQuestions(inFile: Child[], onPhone: Child[]): RestoreQues
   const arriving = survivors(inFile).filter((child) => !isAmong(onPhone, child));
   const pairs = arriving.flatMap((restored) =>
     addedByHand
-      .filter((existing) => existing.birthDate === restored.birthDate)
+      .filter((existing) => existing.birthDate === restored.birthDate || haveSameName(existing, restored))
       .map((existing) => ({ restored, existing, likely: looksLikeSameChild(restored, existing) })),
   );
   const matched = pairs

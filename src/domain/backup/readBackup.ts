@@ -1,13 +1,15 @@
 import * as v from 'valibot';
 
+import { birthDateProblem } from '../children/age';
 import { buildProfiles, findProfile } from '../children/profile';
 import {
   CHILD_COLOUR_COUNT,
-  ENTRY_KINDS,
+  RECORD_KINDS,
   type Instant,
   type ProfileEntry,
   type StoredRecord,
 } from '../records';
+import { DAY } from '../time';
 import { backupFile, FORMAT_VERSION } from './format';
 import type { AllData } from './writeBackup';
 
@@ -78,6 +80,30 @@ const damagedAt = (path: unknown[]): BackupProblem => ({
   field: path.map((step) => (typeof step === 'number' ? `#${step + 1}` : String(step))).join(' › '),
 });
 
+/** The path of a value that is well formed, but can't be true beside the others. */
+function findContradiction(file: FileContents, backup: Backup): unknown[] | null {
+  const childIds = new Set(file.children.map(({ id }) => id));
+  for (const kind of RECORD_KINDS) {
+    const seen = new Map<string, { updatedAt: Instant }>();
+    for (const [index, row] of file[kind].entries()) {
+      const sameId = seen.get(row.id);
+      if (sameId?.updatedAt === row.updatedAt && JSON.stringify(sameId) !== JSON.stringify(row))
+        return [kind, index, 'id'];
+      if ('childId' in row && !childIds.has(row.childId)) return [kind, index, 'childId'];
+      seen.set(row.id, row);
+    }
+  }
+  const profiles = buildProfiles(backup.children, backup.profileEntries);
+  for (const [index, { id, birthDate, weightKg, updatedAt }] of file.children.entries()) {
+    if (birthDateProblem(birthDate, Math.max(file.exportedAt, updatedAt) + DAY))
+      return ['children', index, 'birthDate'];
+    const hasWeighings = file.profileEntries.some((entry) => entry.childId === id && entry.weightKg);
+    const newest = findProfile(profiles, id)?.weightKg;
+    if (hasWeighings && weightKg && newest && weightKg !== newest) return ['children', index, 'weightKg'];
+  }
+  return null;
+}
+
 /** Takes a file whole or not at all: a skipped dose would make every later answer wrong. */
 export function readBackup(fileText: string): Backup | BackupProblem {
   // Trimming also drops a byte-order mark.
@@ -95,10 +121,7 @@ export function readBackup(fileText: string): Backup | BackupProblem {
   const parsed = v.safeParse(backupFile, json, { abortEarly: true });
   if (!parsed.success) return damagedAt(parsed.issues[0].path?.map(({ key }) => key) ?? []);
 
-  const childIds = new Set(parsed.output.children.map(({ id }) => id));
-  for (const kind of ENTRY_KINDS) {
-    const orphan = parsed.output[kind].findIndex(({ childId }) => !childIds.has(childId));
-    if (orphan >= 0) return damagedAt([kind, orphan, 'childId']);
-  }
-  return toBackup(parsed.output);
+  const backup = toBackup(parsed.output);
+  const contradiction = findContradiction(parsed.output, backup);
+  return contradiction ? damagedAt(contradiction) : backup;
 }

@@ -42,7 +42,7 @@ export function spanSince(date: CalendarDate, now: Instant): Span {
   return { unit: 'years', count: Math.floor(months / 12) };
 }
 
-export const EARLIEST_BIRTH_DATE: CalendarDate = '1900-01-01';
+const EARLIEST_BIRTH_DATE: CalendarDate = '1900-01-01';
 
 export function birthDateProblem(text: string, now: Instant): 'missing' | 'invalid' | 'future' | null {
   if (!text) return 'missing';

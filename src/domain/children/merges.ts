@@ -29,6 +29,9 @@ export function resolveMerges(children: Child[]): { child: Child; duplicates: Ch
 
 type Identity = Pick<Child, 'name' | 'birthDate'>;
 
+export const haveSameName = (a: Identity, b: Identity): boolean =>
+  tidyName(a.name).toLowerCase() === tidyName(b.name).toLowerCase();
+
 /** Grounds for asking, never for merging: only a caregiver knows. */
 export const looksLikeSameChild = (a: Identity, b: Identity): boolean =>
-  a.birthDate === b.birthDate && tidyName(a.name).toLowerCase() === tidyName(b.name).toLowerCase();
+  a.birthDate === b.birthDate && haveSameName(a, b);

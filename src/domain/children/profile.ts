@@ -2,7 +2,7 @@ import { newest, oldestFirst } from '../order';
 import { MEDICINES, type Child, type Instant, type Medicine, type ProfileEntry } from '../records';
 import { resolveMerges } from './merges';
 
-export type Weighing = ProfileEntry & { weightKg: number };
+type Weighing = ProfileEntry & { weightKg: number };
 
 /** A child as the app sees one: duplicates merged, and the newest of each profile entry applied. */
 export interface ChildProfile extends Child {

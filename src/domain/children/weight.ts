@@ -13,7 +13,7 @@ const KG_PER: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 };
 const TYPED_UNIT: Record<WeightUnit, RegExp> = { kg: /^(kgs?|kilos?)$/i, lb: /^(lbs?|pounds?)$/i };
 const DAYS_PER_MONTH = 365.25 / 12;
 
-export const toKg = (value: number, unit: WeightUnit): number => roundTo(value * KG_PER[unit], 3);
+const toKg = (value: number, unit: WeightUnit): number => roundTo(value * KG_PER[unit], 3);
 export const fromKg = (kg: number, unit: WeightUnit): number => kg / KG_PER[unit];
 export const otherWeightUnit = (unit: WeightUnit): WeightUnit => (unit === 'kg' ? 'lb' : 'kg');
 

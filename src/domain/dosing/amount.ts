@@ -5,7 +5,7 @@ import { thousandths, toMg, toMicrograms } from './quantities';
 import { mgPerMl, strengthOf, type Strength } from './strength';
 
 /** An amount is mL of a liquid, or a number of tablets or suppositories. */
-export const AMOUNT_STEP = 0.5;
+const AMOUNT_STEP = 0.5;
 const FINE_STEP_ML = 0.1;
 
 export const LARGE_AMOUNT_ML = 20;
@@ -58,11 +58,13 @@ export function amountRange(range: MgRange, strength: Strength): { low: number; 
   return low <= high ? { low, high } : null;
 }
 
-export type AmountProblem = 'missing' | 'notANumber' | 'zero' | 'tooLarge' | 'tooPrecise' | 'notHalves';
+const HALF = /\s*½|(^|\s+)1\/2\b/;
+
+type AmountProblem = 'missing' | 'notANumber' | 'zero' | 'tooLarge' | 'tooPrecise' | 'notHalves';
 
 export function parseAmount(text: string, form: DoseForm): Parsed<number, AmountProblem> {
   if (!text.trim()) return { problem: 'missing' };
-  const value = parseDecimal(text, form === 'liquid' ? /^mls?$/i : undefined);
+  const value = parseDecimal(text.replace(HALF, '.5'), form === 'liquid' ? /^mls?$/i : undefined);
   if (value === null) return { problem: 'notANumber' };
   if (value === 0) return { problem: 'zero' };
   if (value > LARGEST_AMOUNT[form]) return { problem: 'tooLarge' };

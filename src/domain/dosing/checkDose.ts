@@ -70,6 +70,12 @@ export function checkDose(situation: Situation, proposed: ProposedDose): DoseChe
   return { breaches, level: breaches.length === 0 ? 'clear' : isCalm ? 'amber' : 'red', fullestDay };
 }
 
+type Given = Pick<Dose, 'medicine' | 'givenAt' | 'mg'>;
+
+/** Whether two versions of a dose are the same to the rules. */
+export const isSameDose = (a: Given | null | undefined, b: Given): boolean =>
+  a?.medicine === b.medicine && a.givenAt === b.givenAt && a.mg === b.mg;
+
 /** A reason covers what was on screen when it was given: no other limit, other dose or far larger excess. */
 export const breachKeys = ({ breaches }: DoseCheck): string[] =>
   breaches.map((breach) => `${breach.kind}:${breach.kind === 'gap' ? breach.nearest.id : isSlight(breach)}`);

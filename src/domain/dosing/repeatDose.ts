@@ -4,7 +4,7 @@ import { amountOf } from './amount';
 import { enforcedCaps } from './caps';
 import type { DoseStatus } from './doseStatus';
 import type { DosedChild } from './situation';
-import { isPlausibleStrength, isSameStrength, strengthOf, type Strength } from './strength';
+import { isPlausibleStrength, isSameStrength, isUsualStrength, strengthOf, type Strength } from './strength';
 
 const REPEATABLE_DAYS = 7;
 
@@ -14,12 +14,15 @@ const REPEATABLE_DAYS = 7;
  */
 export function bottleInHand(status: DoseStatus, remembered: Strength | null): Strength | null {
   if (!remembered || !isPlausibleStrength(status.medicine, remembered)) return null;
-  return !status.lastDose || isSameStrength(status.lastDose, remembered) ? strengthOf(remembered) : null;
+  const isVouchedFor = status.lastDose
+    ? isSameStrength(status.lastDose, remembered)
+    : isUsualStrength(status.medicine, remembered);
+  return isVouchedFor ? strengthOf(remembered) : null;
 }
 
 /** The bottles to ask about when none can be assumed. */
 export function bottlesToAskAbout(status: DoseStatus, remembered: Strength | null): Strength[] {
-  if (bottleInHand(status, remembered)) return [];
+  if (!status.lastDose || bottleInHand(status, remembered)) return [];
   return [status.lastDose, remembered]
     .filter((strength) => strength !== null)
     .filter((strength) => isPlausibleStrength(status.medicine, strength))

@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { getHours } from 'date-fns/getHours';
 import { isSameDay } from 'date-fns/isSameDay';
 import { subDays } from 'date-fns/subDays';
 
@@ -29,7 +31,16 @@ export function entryTimeProblem(at: Instant, now: Instant, storedAt?: Instant):
  * between a.m. and p.m. is refused as a future time and not moved to yesterday.
  */
 export function intendedTime(picked: Instant, now: Instant): Instant {
+  // When the clocks go back an hour comes twice. The later one is safe, since it gives the longer wait.
+  const hourLater = picked + HOUR;
+  if (hourLater <= now && getHours(hourLater) === getHours(picked)) return hourLater;
   if (picked <= now || !isSameDay(picked, now)) return picked;
   const lastNight = subDays(picked, 1).getTime();
   return now - lastNight < 11 * HOUR ? lastNight : picked;
+}
+
+/** After `intendedTime` has put yesterday into the picker, a corrected time may belong to today again. */
+export function correctedTime(picked: Instant, now: Instant): Instant {
+  const dayLater = addDays(picked, 1).getTime();
+  return intendedTime(isSameDay(dayLater, now) && dayLater <= now ? dayLater : picked, now);
 }

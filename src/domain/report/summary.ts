@@ -3,13 +3,24 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { ChildOverview } from '../children/overview';
+import { enforcedCaps } from '../dosing/caps';
+import { toMg, totalMicrograms } from '../dosing/quantities';
+import { dosesOf, windowEndingAt } from '../dosing/situation';
 import { oldestFirst } from '../order';
-import { timeOf, type Dose, type Instant, type LogEntry, type Reading } from '../records';
+import {
+  MEDICINES,
+  timeOf,
+  type Dose,
+  type Instant,
+  type LogEntry,
+  type Medicine,
+  type Reading,
+} from '../records';
 import { latestRun } from '../temperature/advice';
 import { isFever } from '../temperature/severity';
 import { DAY } from '../time';
 
-export const REPORT_DAYS = 7;
+const REPORT_DAYS = 7;
 
 export interface IllnessSummary {
   /** A midnight, so that the first day's totals are whole. */
@@ -17,6 +28,8 @@ export interface IllnessSummary {
   /** It may be before `from`, and is then only the earliest that is known here. */
   feverBegan: Instant | null;
   peak: Reading | null;
+  /** Calendar days can hide an excess that straddles midnight. */
+  overDailyLimit: { medicine: Medicine; mg: number; until: Instant }[];
   /** From the first day with an entry until today. */
   days: { day: Instant; peak: Reading | null; doses: Dose[] }[];
   /** Oldest first. */
@@ -42,6 +55,18 @@ export function summariseIllness(overview: ChildOverview, now: Instant): Illness
     from,
     feverBegan: fever && fever.to >= from ? fever.from : null,
     peak: peakOf(readings),
+    overDailyLimit: MEDICINES.flatMap((medicine) => {
+      const given = dosesOf(medicine, overview.doses);
+      return dosesOf(medicine, doses)
+        .map(({ givenAt }) => ({
+          medicine,
+          until: givenAt,
+          mg: toMg(totalMicrograms(windowEndingAt(givenAt, given))),
+        }))
+        .filter(({ mg }) => mg > enforcedCaps(overview.child, medicine, now).dayMg)
+        .sort((a, b) => b.mg - a.mg)
+        .slice(0, 1);
+    }),
     days: days.map((day) => {
       const isThatDay = (entry: LogEntry) => isSameDay(Math.min(timeOf(entry), now), day);
       return { day: day.getTime(), peak: peakOf(readings.filter(isThatDay)), doses: doses.filter(isThatDay) };

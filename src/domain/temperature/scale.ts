@@ -1,6 +1,6 @@
 import { parseDecimal, roundTo } from '../input/decimal';
 import type { Parsed } from '../input/parsed';
-import type { Reading, TemperatureUnit } from '../records';
+import { TEMPERATURE_UNITS, type Reading, type TemperatureUnit } from '../records';
 
 export type Temperature = Pick<Reading, 'valueC' | 'typedValue' | 'typedUnit'>;
 
@@ -31,17 +31,22 @@ export function temperatureOf(value: number, typedUnit: TemperatureUnit): Temper
   return { valueC, typedValue, typedUnit };
 }
 
+/** As 385 for 38.5. */
+export const lacksDecimalPoint = (value: number): boolean =>
+  TEMPERATURE_UNITS.some((unit) => temperatureOf(value / 10, unit));
+
 export const parseDegrees = (text: string, unit: TemperatureUnit): number | null =>
   parseDecimal(text, TYPED_UNIT[unit]);
 
 export function parseTemperature(
   text: string,
   unit: TemperatureUnit,
-): Parsed<Temperature, 'missing' | 'notANumber' | 'otherUnit' | 'outOfRange'> {
+): Parsed<Temperature, 'missing' | 'notANumber' | 'otherUnit' | 'missingPoint' | 'outOfRange'> {
   if (!text.trim()) return { problem: 'missing' };
   const typed = parseDegrees(text, unit);
   if (typed === null) return { problem: 'notANumber' };
   const value = temperatureOf(typed, unit);
   if (value) return { value };
+  if (lacksDecimalPoint(typed)) return { problem: 'missingPoint' };
   return { problem: temperatureOf(typed, otherUnit(unit)) ? 'otherUnit' : 'outOfRange' };
 }

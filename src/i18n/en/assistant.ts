@@ -8,13 +8,14 @@ export const assistant = {
     alreadyRecorded: 'That was recorded already, and has not been recorded again.',
     failed: 'Something went wrong. Open Feverlight and check the record before you give anything.',
     nothingRecorded: 'Nothing was recorded.',
+    allowedInPart: 'Allowed now, but only {{mg}} is left of the daily limit.',
     notYet: 'Not yet allowed, next {{when}}.',
     dailyLimit: '{{name}} has reached the daily limit of {{medicine}}.',
     lastDose: '{{name}} last had {{medicine}} {{when}}.',
     noDose: 'No {{medicine}} is recorded for {{name}}.',
     cannotRepeat:
-      'I have no recent amount of {{medicine}} that I can repeat for {{name}}. Nothing was recorded. Open Feverlight to log it.',
-    doseSaved: 'Logged {{mg}} of {{medicine}} for {{name}}: {{amount}} of {{strength}}.',
+      'I can only repeat a recent dose from the same bottle that fits today’s limits, and {{name}} has no such dose of {{medicine}}. Nothing was recorded. Open Feverlight to log it.',
+    doseSaved: 'Logged {{mg}} of {{medicine}} for {{name}}: {{amount}}, at a strength of {{strength}}.',
     askTemperature: 'What is {{name}}’s temperature?',
     notANumber: 'I didn’t get that. Say just the number, such as 38 point 5.',
     outOfRange:

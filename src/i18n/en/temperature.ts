@@ -23,6 +23,7 @@ export const temperature = {
     problem: {
       missing: 'Enter the temperature.',
       notANumber: 'Enter the temperature as one number, such as {{example}}.',
+      missingPoint: 'The decimal point seems to be missing. Type it as in {{example}}.',
       otherUnit: 'That looks like {{other}}.',
       outOfRange:
         'Enter {{min}} to {{max}}. Measure again, and if this reading is real, get emergency help now.',

@@ -4,35 +4,21 @@ import { StyleSheet } from 'react-native';
 import { useWords } from '../hooks/appContext';
 import { Button } from '../primitives/Button';
 import { Card } from '../primitives/Card';
-import type { IconName } from '../primitives/Icon';
-import { IconTile } from '../primitives/IconTile';
+import { CentredMessage, type CentredMessageProps } from '../primitives/CentredMessage';
 import { Stack } from '../primitives/Layout';
-import { Text } from '../primitives/Text';
 import { useAnnouncement } from '../primitives/useAnnouncement';
 import { usePalette } from '../theme/theme';
 import { SPACE } from '../theme/tokens';
 
-interface EmptyStateProps {
-  icon: IconName;
-  colour?: string;
-  title: string;
-  body?: string;
+interface EmptyStateProps extends CentredMessageProps {
   /** What to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, colour, title, body, children }: EmptyStateProps) {
+export function EmptyState({ children, ...message }: EmptyStateProps) {
   return (
-    <Card>
-      <Stack gap="s" style={styles.message}>
-        <IconTile icon={icon} colour={colour} size={56} />
-        <Text variant="subheading" role="heading" centred>
-          {title}
-        </Text>
-        <Text tone="second" centred>
-          {body}
-        </Text>
-      </Stack>
+    <Card style={styles.empty}>
+      <CentredMessage {...message} />
       {children}
     </Card>
   );
@@ -74,6 +60,6 @@ export function LoadingState() {
 }
 
 const styles = StyleSheet.create({
-  message: { alignItems: 'center', paddingVertical: SPACE.xl },
+  empty: { paddingTop: SPACE.xxl },
   outline: { height: 66 },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import {
   BACKDATING_DAYS,
+  correctedTime,
   entryTimeProblem,
   intendedTime,
   resolveEntryTime,
@@ -35,8 +36,15 @@ export function TimeField({ value, storedAt, error, onChange }: TimeFieldProps) 
   const { t } = words;
   const now = useNow();
   const [timesAsked, setTimesAsked] = useState(0);
+  const [assumedYesterday, setAssumedYesterday] = useState(false);
   const picked = 'at' in value ? value.at : null;
   const problem = picked === null ? null : entryTimeProblem(picked, now, storedAt);
+
+  function pick(typed: Instant) {
+    const at = (assumedYesterday ? correctedTime : intendedTime)(typed, now);
+    if (at !== typed) setAssumedYesterday(at < typed);
+    onChange({ at });
+  }
 
   function choose(choice: (typeof CHOICES)[number]) {
     if (choice !== 'pick') return onChange({ minutesAgo: choice });
@@ -72,7 +80,7 @@ export function TimeField({ value, storedAt, error, onChange }: TimeFieldProps) 
           mode="datetime"
           value={picked}
           startOpen={timesAsked > 0}
-          onChange={(at) => at !== null && onChange({ at: intendedTime(floorToMinute(at), now) })}
+          onChange={(at) => at !== null && pick(floorToMinute(at))}
         />
       )}
     </Field>

@@ -81,5 +81,3 @@ export function useFormScreen<Values extends FieldValues>(
     },
   };
 }
-
-export type FormScreen<Values extends FieldValues> = ReturnType<typeof useFormScreen<Values>>;

@@ -11,6 +11,8 @@ import { useServices, useWords } from './appContext';
 import { untilReread } from './queries';
 import { useDialogs } from './useDialogs';
 
+type UsualCause = 'write' | 'file';
+
 const NOTICEABLE_WAIT = 200;
 
 /** How a screen changes things: one task at a time, and no failure in silence. */
@@ -22,19 +24,22 @@ export function useTask() {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
-  function explain(error: unknown, usualCause: 'write' | 'file'): string {
+  function explain(error: unknown, usualCause: UsualCause): string {
     if (error instanceof WriteRefused) return t(`failure.${error.reason}`);
     return error instanceof ServerError ? t(`family.problem.${error.problem}`) : t(`failure.${usualCause}`);
   }
 
-  async function run(task: () => Promise<unknown>, usualCause: 'write' | 'file' = 'write'): Promise<void> {
+  const report = (error: unknown, usualCause: UsualCause = 'write') =>
+    void tell({ title: t('failure.title'), body: explain(error, usualCause), tone: 'error' });
+
+  async function run(task: () => Promise<unknown>, usualCause?: UsualCause): Promise<void> {
     if (running.current) return;
     running.current = true;
     const spinner = setTimeout(setBusy, NOTICEABLE_WAIT, true);
     try {
       await task();
     } catch (error) {
-      void tell({ title: t('failure.title'), body: explain(error, usualCause), tone: 'error' });
+      report(error, usualCause);
     }
     running.current = false;
     clearTimeout(spinner);
@@ -55,13 +60,17 @@ export function useTask() {
     run,
     write,
     change,
-    changeSettings: (changes: Partial<Settings>) => run(() => services.store.changeSettings(changes)),
+    changeSettings: (changes: Partial<Settings>) => services.store.changeSettings(changes).catch(report),
 
     offerUndo(message: string, entryChange: EntryChange) {
-      const undo = async () => {
-        await write((tx) => undoChange(tx, entryChange));
-        showToast({ message: t('form.undone') });
-      };
+      async function undo() {
+        const undone = await write((tx) => undoChange(tx, entryChange));
+        const redo = () => void change((tx) => undoChange(tx, undone));
+        showToast({
+          message: t('form.undone', { message }),
+          action: { label: t('actions.redo'), onPress: redo },
+        });
+      }
       showToast({ message, action: { label: t('actions.undo'), onPress: () => void run(undo) } });
     },
   };

@@ -22,12 +22,10 @@ export function LaunchTargets({ navigation }: { navigation: NavigationContainerR
       navigation.dispatch(
         StackActions.push('Assistant', { command: target.command, medicine: target.medicine }),
       );
-    } else if (!child) {
-      // The first launch is still under way, and is the right place to be.
-    } else if (target.to === 'child') {
+    } else if (child && target.to === 'child') {
       void changeSettings({ selectedChildId: target.childId });
       navigation.navigate('Tabs', { screen: 'Dashboard' }, { pop: true });
-    } else {
+    } else if (child && target.to !== 'child') {
       navigation.dispatch(StackActions.push(FORMS[target.to], { childId: child.id }));
     }
   });

@@ -19,17 +19,18 @@ export interface ButtonProps {
   busy?: boolean;
   /** Shares a row with other buttons. */
   grow?: boolean;
+  ignoreStrayTap?: boolean;
 }
 
 export function Button({
   label,
-  onPress,
   kind = 'primary',
   detail,
   icon,
   disabled,
   busy,
   grow,
+  ...touch
 }: ButtonProps) {
   const styles = useStyles();
   const { onSolid, text, accent, error, muted } = usePalette();
@@ -39,7 +40,7 @@ export function Button({
   return (
     <Touch
       label={detail ? `${label}, ${detail}` : label}
-      onPress={onPress}
+      {...touch}
       disabled={disabled}
       aria-busy={busy}
       style={[styles.base, styles[disabled ? 'secondary' : kind], grow && styles.grow]}

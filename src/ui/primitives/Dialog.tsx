@@ -6,11 +6,9 @@ import { themedStyles, usePalette } from '../theme/theme';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { cardSurface } from './Card';
+import { CentredMessage } from './CentredMessage';
 import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
-import { Stack } from './Layout';
 import { useOpenSheets } from './Sheet';
-import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface Message {
@@ -74,15 +72,7 @@ export function DialogHost() {
           style={styles.dialog}
           contentContainerStyle={styles.content}
         >
-          <Stack gap="s" style={styles.message}>
-            <IconTile icon={icon} colour={palette[tone]} size={56} />
-            <Text variant="subheading" role="heading" centred>
-              {title}
-            </Text>
-            <Text tone="second" centred>
-              {body}
-            </Text>
-          </Stack>
+          <CentredMessage icon={icon} colour={palette[tone]} title={title} body={body} />
           {buttons.map((button, index) => (
             <Button key={index} {...button} />
           ))}
@@ -102,5 +92,4 @@ const useStyles = themedStyles((palette) => ({
   },
   dialog: { ...cardSurface(palette), flexGrow: 0, width: '100%', maxWidth: 380, borderRadius: RADIUS.sheet },
   content: { padding: SPACE.gutter, gap: SPACE.s },
-  message: { alignItems: 'center', marginBottom: SPACE.m },
 }));

@@ -26,6 +26,7 @@ interface IconButtonProps extends Omit<IconTileProps, 'size'> {
   label: string;
   onPress(): void;
   disabled?: boolean;
+  ignoreStrayTap?: boolean;
 }
 
 export function IconButton({ icon, colour, ...touch }: IconButtonProps) {

@@ -13,6 +13,7 @@ import { IconButton } from './IconTile';
 import { Row } from './Layout';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
+import { hideToast } from './Toast';
 
 interface SheetProps {
   title: string;
@@ -43,6 +44,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 
   useEffect(() => closing.subscribe(onClose), [onClose]);
   useEffect(() => {
+    hideToast();
     useOpenSheets.setState((open) => open + 1, true);
     return () => void setTimeout(() => useOpenSheets.setState((open) => open - 1, true), DISMISSAL);
   }, []);

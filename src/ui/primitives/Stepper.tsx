@@ -69,7 +69,7 @@ export function Stepper({
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
       <Row>
-        <IconButton icon="minus" label={downLabel} onPress={() => step(-1)} />
+        <IconButton icon="minus" ignoreStrayTap label={downLabel} onPress={() => step(-1)} />
         <Row fill wrap gap="xs" style={styles.number}>
           <TextInput
             aria-label={label}
@@ -90,7 +90,7 @@ export function Stepper({
             {unit}
           </Text>
         </Row>
-        <IconButton icon="add" label={upLabel} onPress={() => step(1)} />
+        <IconButton icon="add" ignoreStrayTap label={upLabel} onPress={() => step(1)} />
       </Row>
       {children}
     </View>

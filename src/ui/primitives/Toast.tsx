@@ -48,7 +48,7 @@ export function ToastHost() {
         <Text variant="smallStrong" numberOfLines={3} style={styles.message}>
           {message}
         </Text>
-        {action && <Button kind="tinted" label={action.label} onPress={act} />}
+        {action && <Button kind="tinted" ignoreStrayTap label={action.label} onPress={act} />}
       </Row>
     </View>
   );

@@ -76,6 +76,7 @@ export function Weighings({ child }: { child: ChildProfile }) {
               </Row>
               {canChange(weighing, child, me) && (
                 <Touch
+                  ignoreStrayTap
                   label={t('profile.removeWeighing', shown)}
                   onPress={() => void remove(weighing.id)}
                   style={styles.remove}

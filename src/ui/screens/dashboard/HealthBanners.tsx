@@ -7,6 +7,7 @@ import { when } from '../../../i18n/timePhrases';
 import type { ChildScreenProps } from '../../components/childScreens';
 import { useSetting, useWords } from '../../hooks/appContext';
 import { useOverviews } from '../../hooks/queries';
+import { useDialogs } from '../../hooks/useDialogs';
 import { useNow } from '../../hooks/useNow';
 import { useTask } from '../../hooks/useTask';
 import { Notice } from '../../primitives/Notice';
@@ -15,9 +16,16 @@ import { DoubleDoseAlert } from './DoubleDoseAlert';
 function ExcessBanner({ overview: { child, doses } }: ChildScreenProps) {
   const words = useWords();
   const { t } = words;
-  const { change } = useTask();
+  const { run, write } = useTask();
+  const { confirm } = useDialogs();
   const excess = paracetamolExcess(child, doses, useNow());
   if (!excess) return null;
+
+  const settle = async () => {
+    const question = { title: t('excess.question'), body: t('excess.consequence'), icon: 'doctor' } as const;
+    if (await confirm(question, t('excess.confirm')))
+      await write((tx) => recordAdviceTaken(tx, child.id, excess.knownSince));
+  };
   return (
     <Notice
       tone="error"
@@ -30,7 +38,7 @@ function ExcessBanner({ overview: { child, doses } }: ChildScreenProps) {
       })}
       action={{
         label: t('excess.settle'),
-        onPress: () => void change((tx) => recordAdviceTaken(tx, child.id, excess.knownSince)),
+        onPress: () => void run(settle),
       }}
     />
   );

@@ -57,7 +57,7 @@ function explanation(words: Words, overview: ChildOverview, status: DoseStatus, 
   if (!suggestion) return t('status.followPack');
   const bottle = bottleInHand(status, rememberedBottle(overview, medicine));
   const amount = bottle && suggestAmount(suggestion, bottle);
-  return t('status.upTo', {
+  return t(suggestion.limitedByDailyCap ? 'status.upToWhatIsLeft' : 'status.upTo', {
     amount: bottle && amount ? amountWithStrength(words, amount, bottle) : mgText(words, suggestion.highMg),
   });
 }

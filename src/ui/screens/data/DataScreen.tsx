@@ -56,8 +56,9 @@ function EraseButton() {
     )
       return;
     const hasParted = !isInFamily || ((await sendBeforeParting()) && (await leaveOrInsist()));
-    // Parting needs the server, so it switches sync on.
-    await (hasParted ? family.erasePhone() : sync.setEnabled(wasSyncing));
+    if (hasParted) return family.erasePhone();
+    // Trying to part has switched sync on.
+    if (!wasSyncing) await sync.setEnabled(false);
   }
 
   return (

@@ -2,24 +2,46 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
 import { restoreBackup, type OpenedBackup } from '../../../data/backup/backup';
-import { buildProfiles } from '../../../domain/children/profile';
+import { buildProfiles, type ChildProfile } from '../../../domain/children/profile';
+import { weightForAge } from '../../../domain/children/weight';
 import { isShared } from '../../../domain/family/family';
 import type { LogEntry } from '../../../domain/records';
+import { ageAndWeight } from '../../../i18n/childPhrases';
 import { dotted } from '../../../i18n/words';
 import { ChildAvatar } from '../../components/ChildAvatar';
 import { StackScreen } from '../../components/Screen';
 import { useCaregiver, useWords } from '../../hooks/appContext';
+import { useNow } from '../../hooks/useNow';
 import { useTask } from '../../hooks/useTask';
 import { Button } from '../../primitives/Button';
 import { Section } from '../../primitives/Layout';
 import { ListRow } from '../../primitives/ListRow';
 import { Hint } from '../../primitives/Notice';
 import { SwitchRow } from '../../primitives/SwitchRow';
+import { Text } from '../../primitives/Text';
 import { showToast } from '../../primitives/Toast';
 import { useOpenedBackup } from './RestoreButton';
 
 const toggled = <Item,>(items: Item[], item: Item, on: boolean) =>
   on ? [...items, item] : items.filter((other) => other !== item);
+
+function AgeAndWeight({ child }: { child: ChildProfile }) {
+  const words = useWords();
+  const now = useNow();
+  const [latest] = child.weighings;
+  return (
+    <>
+      <Text variant="small" tone="second">
+        {ageAndWeight(words, child, now)}
+      </Text>
+      {latest && weightForAge(latest.weightKg, child.birthDate, latest.recordedAt) !== 'usual' && (
+        <Hint icon="weight" tone="warning">
+          {words.t('restore.oddWeight')}
+        </Hint>
+      )}
+    </>
+  );
+}
 
 function RestorePreview({ backup, questions }: OpenedBackup) {
   const { t, format } = useWords();
@@ -31,7 +53,7 @@ function RestorePreview({ backup, questions }: OpenedBackup) {
 
   const contents = useMemo(
     () =>
-      buildProfiles(backup.children, []).map((child) => {
+      buildProfiles(backup.children, backup.profileEntries).map((child) => {
         const countOf = (entries: LogEntry[]) =>
           entries.filter(({ childId, deleted }) => !deleted && child.ids.includes(childId)).length;
         return { child, readings: countOf(backup.readings), doses: countOf(backup.doses) };
@@ -59,7 +81,9 @@ function RestorePreview({ backup, questions }: OpenedBackup) {
             leading={<ChildAvatar child={child} />}
             title={child.name}
             detail={dotted(t('counts.readings', { count: readings }), t('counts.doses', { count: doses }))}
-          />
+          >
+            <AgeAndWeight child={child} />
+          </ListRow>
         ))}
         <Hint icon="info">{t(contents.length > 0 ? 'restore.how' : 'restore.nothing')}</Hint>
       </Section>

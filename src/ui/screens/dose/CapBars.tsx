@@ -37,7 +37,8 @@ export function CapBars({ form: { status, check, mg } }: { form: DoseForm }) {
   const { t } = words;
   const palette = usePalette();
   const { caps, medicine } = status;
-  if (!caps) return null;
+  // Where a doctor should decide, a bar with room in it would read as advice.
+  if (!caps || status.restriction) return null;
 
   const { fullestDay } = check;
   const over = check.level === 'red' ? palette.error : palette.warning;
@@ -59,7 +60,7 @@ export function CapBars({ form: { status, check, mg } }: { form: DoseForm }) {
         colour={isDayOver ? over : palette.medicine[medicine]}
       />
       <Text variant="small" colour={isDayOver ? over : palette.second}>
-        {t('dose.withThisDose', { mg: mgText(words, fullestDay.mg), doses })}
+        {t('dose.withThisDose', { totals: mg ? `${mgText(words, fullestDay.mg)}, ${doses}` : doses })}
       </Text>
     </>
   );

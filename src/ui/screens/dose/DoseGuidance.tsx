@@ -32,6 +32,7 @@ export function DoseGuidance({ form }: { form: DoseForm }) {
       {suggestion && strength && suggested !== null && (
         <Button
           kind="tinted"
+          ignoreStrayTap
           label={t(
             mgIn(suggested, strength) < suggestion.highMg ? 'dose.suggestedRounded' : 'dose.suggested',
             { mg: mgText(words, suggestion.highMg), amount: amountText(words, suggested, strength.form) },
@@ -43,6 +44,9 @@ export function DoseGuidance({ form }: { form: DoseForm }) {
         <Hint icon="warning" tone="warning">
           {t('dose.cannotMeasure')}
         </Hint>
+      )}
+      {strength && !!suggested && mgIn(suggested, strength) < range.lowMg && (
+        <Hint icon="info">{t('dose.belowRange', { mg: mgText(words, mgIn(suggested, strength)) })}</Hint>
       )}
       {suggestion?.limitedByDailyCap && (
         <Hint icon="warning" tone="warning">

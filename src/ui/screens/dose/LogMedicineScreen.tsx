@@ -65,7 +65,9 @@ export const LogMedicineScreen = forRouteChild<RootStackParams['LogMedicine']>(f
         startFolded={!isAboutAmount && !edited && form.amount !== null}
       />
       {isAboutAmount && <DoseBlock form={form} />}
-      {check.level !== 'clear' && <OverrideReason form={form} />}
+      {check.level !== 'clear' && (form.isBlocked || !!edited?.overrideReason) && (
+        <OverrideReason form={form} />
+      )}
       <TimeField
         value={values.time}
         storedAt={edited?.givenAt}

@@ -11,6 +11,7 @@ import {
   mgText,
   strengthText,
 } from '../../../i18n/dosePhrases';
+import { dayAndTime } from '../../../i18n/timePhrases';
 import { capitalised, dotted } from '../../../i18n/words';
 import { timeProblemText } from '../../components/TimeField';
 import { useHost } from '../../hooks/appContext';
@@ -22,10 +23,10 @@ export function SaveDoseButton({ form }: { form: DoseForm }) {
   const { words, device } = useHost();
   const { t } = words;
   const { confirm, tell } = useDialogs();
-  const { id, child, check, amount, mg, reason } = form;
+  const { id, child, check, isBlocked, amount, mg, reason } = form;
   const { medicine, strength, time, note } = form.values;
   const { name } = child;
-  const needsReason = check.level !== 'clear' && !reason.trim();
+  const needsReason = isBlocked && !reason.trim();
 
   async function isIntended(typed: number, bottle: Strength): Promise<boolean> {
     const previous = form.edited ?? form.status.lastDose;
@@ -58,7 +59,7 @@ export function SaveDoseButton({ form }: { form: DoseForm }) {
 
     device.vibrate('saved');
     form.close();
-    if (result.check.level === 'red') {
+    if (isBlocked && result.check.level === 'red') {
       await tell({
         title: t('dose.adviceTitle'),
         body: t('dose.adviceBody', { name }),
@@ -71,7 +72,11 @@ export function SaveDoseButton({ form }: { form: DoseForm }) {
 
   const what =
     strength && amount
-      ? dotted(capitalised(medicineWord(words, medicine)), strengthText(words, strength))
+      ? dotted(
+          capitalised(medicineWord(words, medicine)),
+          strengthText(words, strength),
+          'at' in time && dayAndTime(words, time.at, form.now),
+        )
       : undefined;
   return (
     <Button
@@ -81,7 +86,7 @@ export function SaveDoseButton({ form }: { form: DoseForm }) {
           : t('dose.saveDose', { name })
       }
       detail={needsReason ? t('dose.needsReason') : what}
-      kind={check.level === 'red' ? 'danger' : 'primary'}
+      kind={isBlocked && check.level === 'red' ? 'danger' : 'primary'}
       disabled={needsReason}
       onPress={() => form.submit(save)}
     />

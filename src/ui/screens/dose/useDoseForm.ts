@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { rememberedBottle, statusOf, type ChildOverview } from '../../../domain/children/overview';
 import { amountOf, LARGEST_AMOUNT, mgIn, parseAmount } from '../../../domain/dosing/amount';
-import { breachKeys, checkDose } from '../../../domain/dosing/checkDose';
+import { breachKeys, checkDose, isSameDose } from '../../../domain/dosing/checkDose';
 import { bottleInHand, bottlesToAskAbout, repeatAmount } from '../../../domain/dosing/repeatDose';
 import { isSameStrength, strengthOf, type Strength } from '../../../domain/dosing/strength';
 import { resolveEntryTime, RIGHT_NOW, type EntryTime } from '../../../domain/input/entryTime';
@@ -29,7 +29,10 @@ interface DoseValues {
 
 function amountProblem(words: Words, text: string, { form }: Strength): string | null {
   const { problem } = parseAmount(text, form);
-  const figures = { example: words.format.number(2.5), most: amountText(words, LARGEST_AMOUNT[form], form) };
+  const figures = {
+    example: words.format.number(form === 'liquid' ? 2.5 : 0.5),
+    most: amountText(words, LARGEST_AMOUNT[form], form),
+  };
   return problem ? words.t(`dose.problem.${problem}`, figures) : null;
 }
 
@@ -91,9 +94,9 @@ export function useDoseForm(
   const check = checkDose({ child, medicine, doses, region, now }, { id, givenAt, mg });
 
   const keys = breachKeys(check);
-  const isAsStored = edited?.medicine === medicine && edited.givenAt === givenAt && edited.mg === mg;
+  const isAsStored = isSameDose(edited, { medicine, givenAt, mg });
   const reasonApplies = isAsStored || keys.every((key) => reasonCovers.includes(key));
-  const isBlocked = keys.length > 0;
+  const isBlocked = keys.length > 0 && !isAsStored;
   useEffect(() => {
     if (isBlocked) device.vibrate('blocked');
   }, [isBlocked, device]);
@@ -106,6 +109,8 @@ export function useDoseForm(
     now,
     status,
     check,
+    /** An edit that changes only the note is never blocked. */
+    isBlocked,
     amount,
     mg,
     /** Empty again when a limit is broken that the caregiver had not seen. */
@@ -114,7 +119,7 @@ export function useDoseForm(
 
     chooseMedicine(chosen: Medicine) {
       if (chosen === medicine) return;
-      const last = lastUse(chosen);
+      const last = chosen === edited?.medicine ? initial : lastUse(chosen);
       form.set('medicine', chosen);
       form.set('strength', last.strength);
       form.set('amount', last.amount);

@@ -36,27 +36,14 @@ function createPreview() {
   };
 }
 
-function SecondTab() {
-  return (
-    <main className="message">
-      <h1>Feverlight is open in another tab</h1>
-      <p>One tab at a time can use its database. Close the other tab, and this one takes over.</p>
-      <p>For a second phone, use a private window or another browser profile.</p>
-    </main>
-  );
-}
+// One tab at a time can use the database. One that is reloading needs a moment to let go.
+const explanation = setTimeout(() => {
+  document.getElementById('root')?.append(document.querySelector('template')?.content ?? '');
+}, 500);
 
-const LOCK = 'feverlight-database';
-// A tab that is reloading needs a moment to let go.
-const patience = AbortSignal.timeout(1000);
-
-navigator.locks
-  .request(LOCK, { signal: patience }, () => {
-    registerRootComponent(createPreview());
-    return new Promise(() => {});
-  })
-  .catch((error) => {
-    if (error !== patience.reason) throw error;
-    registerRootComponent(SecondTab);
-    void navigator.locks.request(LOCK, () => location.reload());
-  });
+void navigator.locks.request('feverlight-database', () => {
+  clearTimeout(explanation);
+  document.querySelector('.message')?.remove();
+  registerRootComponent(createPreview());
+  return new Promise(() => {});
+});

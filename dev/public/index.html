@@ -102,6 +102,13 @@
     </style>
   </head>
   <body>
+    <template>
+      <main class="message">
+        <h1>Feverlight is open in another tab</h1>
+        <p>One tab at a time can use its database. Close the other tab, and this one takes over.</p>
+        <p>For a second phone, use a private window or another browser profile.</p>
+      </main>
+    </template>
     <div id="root"></div>
     <aside id="tools" aria-label="Preview tools"></aside>
   </body>

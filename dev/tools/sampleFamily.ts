@@ -54,7 +54,7 @@ export function sampleFamily(now: Instant): string {
   const ago = (hours: number) => new Date(floorToMinute(now - hours * HOUR)).toISOString();
   const born = (months: number) => toCalendarDate(subDays(subMonths(now, months), 9).getTime());
   const entry = (childId: string, kind: string, index: number, hours: number) => {
-    const loggedBy = index % 3 === 2 ? 'Dad' : 'Mum';
+    const loggedBy = index % 3 === 2 && hours < 40 ? 'Dad' : 'Mum';
     return {
       id: `${childId}-${kind}-${index}`,
       childId,

@@ -183,6 +183,7 @@ const medicineSetting = v.pipe(
 
 /** docs/export-format.md describes this for people. */
 export const backupFile = v.object({
+  formatVersion: v.literal(FORMAT_VERSION),
   exportedAt: instant,
   children: v.array(child),
   profileEntries: v.nullish(v.array(profileEntry), []),

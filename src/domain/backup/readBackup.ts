@@ -70,7 +70,7 @@ function toBackup(file: FileContents): Backup {
 
 function whyNotJson(text: string): BackupProblem {
   if (!text) return { cause: 'empty' };
-  if (!text.startsWith('{')) return { cause: 'foreign' };
+  if (!text.startsWith('{')) return { cause: text.includes('"formatVersion"') ? 'notJson' : 'foreign' };
   const isClosed = text.endsWith('}') && text.split('{').length <= text.split('}').length;
   return { cause: isClosed ? 'notJson' : 'cutOff' };
 }
@@ -116,7 +116,7 @@ export function readBackup(fileText: string): Backup | BackupProblem {
   }
   if (typeof json?.formatVersion === 'number' && json.formatVersion > FORMAT_VERSION)
     return { cause: 'newer' };
-  if (json?.formatVersion !== FORMAT_VERSION || !json.children) return { cause: 'foreign' };
+  if (!json?.formatVersion || !json.children) return { cause: 'foreign' };
 
   const parsed = v.safeParse(backupFile, json, { abortEarly: true });
   if (!parsed.success) return damagedAt(parsed.issues[0].path?.map(({ key }) => key) ?? []);

@@ -15,6 +15,7 @@ import { clockTime, duration, when } from '../../../i18n/timePhrases';
 import type { Words } from '../../../i18n/words';
 import { BlindSpotHint } from '../../components/BlindSpotHint';
 import { useCaregiver, useWords } from '../../hooks/appContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { Card } from '../../primitives/Card';
 import type { IconName } from '../../primitives/Icon';
@@ -68,6 +69,7 @@ export function MedicineCard({ overview, medicine }: MedicineCardProps) {
   const palette = usePalette();
   const navigation = useNavigation();
   const me = useCaregiver();
+  const isNarrow = useIsNarrow();
   const now = useNow();
   const { child } = overview;
   const status = statusOf(overview, medicine, words.region, now);
@@ -87,10 +89,13 @@ export function MedicineCard({ overview, medicine }: MedicineCardProps) {
         <Stack fill>
           <Row>
             <Stack fill>
-              <Text variant="caps" colour={own} role="heading">
+              <Text variant="caps" colour={own} role="heading" style={isNarrow && styles.tightName}>
                 {medicineName(words, medicine)}
               </Text>
-              <Text variant={status.restriction ? 'heading' : 'figure'} colour={isHeld ? colour : undefined}>
+              <Text
+                variant={status.restriction || isNarrow ? 'heading' : 'figure'}
+                colour={isHeld ? colour : undefined}
+              >
                 {statusHeadline(words, status, now)}
               </Text>
             </Stack>
@@ -145,4 +150,4 @@ export function MedicineCard({ overview, medicine }: MedicineCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: 14 } });
+const styles = StyleSheet.create({ card: { paddingVertical: 14 }, tightName: { letterSpacing: 0 } });

@@ -67,13 +67,16 @@ export function loadDosesAround(
 
 export const HISTORY_PAGE_SIZE = 40;
 
+export const asHistoryPage = (logs: LogEntry[][]): LogEntry[] =>
+  oldestFirst(logs.flat(), timeOf).reverse().slice(0, HISTORY_PAGE_SIZE);
+
 /** The entries that come after `last` in the list. Paging by key costs the same at any depth. */
 export async function loadHistoryPage(db: Database, ids: string[], kinds: LogKind[], last: LogEntry | null) {
-  const entries: LogEntry[] = [];
-  for (const kind of kinds) {
-    const older =
-      last && sql`(${TIME_COLUMNS[kind]}, ${RECORD_TABLES[kind].id}) < (${timeOf(last)}, ${last.id})`;
-    entries.push(...(await selectLog(db, kind, ids, older ?? undefined, HISTORY_PAGE_SIZE)));
-  }
-  return oldestFirst(entries, timeOf).reverse().slice(0, HISTORY_PAGE_SIZE);
+  const older = (kind: LogKind) =>
+    last
+      ? sql`(${TIME_COLUMNS[kind]}, ${RECORD_TABLES[kind].id}) < (${timeOf(last)}, ${last.id})`
+      : undefined;
+  return asHistoryPage(
+    await Promise.all(kinds.map((kind) => selectLog(db, kind, ids, older(kind), HISTORY_PAGE_SIZE))),
+  );
 }

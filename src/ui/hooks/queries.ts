@@ -2,6 +2,7 @@ import { notifyManager, QueryClient, queryOptions, useInfiniteQuery, useQuery } 
 
 import type { Services } from '../../data/openServices';
 import {
+  asHistoryPage,
   HISTORY_PAGE_SIZE,
   loadDosesAround,
   loadHistoryPage,
@@ -69,11 +70,15 @@ export function useDosesAround({ child, doses }: ChildOverview, pickedAt: Instan
   return data ?? doses;
 }
 
-export function useHistory({ ids }: ChildProfile, kinds: LogKind[]) {
+export function useHistory(overview: ChildOverview, kinds: LogKind[]) {
+  const { ids } = overview.child;
+  const recent = asHistoryPage(kinds.map((kind) => overview[kind]));
   const { store } = useServices();
   return useInfiniteQuery({
     queryKey: ['records', 'history', ids, kinds],
     queryFn: ({ pageParam }) => store.read((db) => loadHistoryPage(db, ids, kinds, pageParam)),
+    // The newest entries are in memory already, so the list needn't wait for its first page.
+    placeholderData: recent.length > 0 ? { pages: [recent], pageParams: [null] } : undefined,
     initialPageParam: null as LogEntry | null,
     getNextPageParam: (page) => (page.length < HISTORY_PAGE_SIZE ? null : page.at(-1)),
     gcTime: 0,

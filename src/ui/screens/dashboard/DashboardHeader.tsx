@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ChildProfile } from '../../../domain/children/profile';
@@ -54,7 +55,7 @@ function SyncBadge() {
   );
 }
 
-export function DashboardHeader({ child }: { child: ChildProfile }) {
+export const DashboardHeader = memo(function DashboardHeader({ child }: { child: ChildProfile }) {
   const words = useWords();
   const facts = ageAndWeight(words, child, useNow());
   return (
@@ -76,7 +77,7 @@ export function DashboardHeader({ child }: { child: ChildProfile }) {
       <SyncBadge />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   switcher: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.m, minHeight: TOUCH_TARGET },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
@@ -44,7 +45,7 @@ function Trend({ readings, colour }: { readings: Reading[]; colour: string }) {
   );
 }
 
-export function FeverCard({ readings }: { readings: Reading[] }) {
+export const FeverCard = memo(function FeverCard({ readings }: { readings: Reading[] }) {
   const words = useWords();
   const { t, format } = words;
   const palette = usePalette();
@@ -96,7 +97,7 @@ export function FeverCard({ readings }: { readings: Reading[] }) {
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', gap: 0, paddingTop: SPACE.m, paddingBottom: 0 },

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ChildProfile } from '../../../domain/children/profile';
 import { timeOf, type Instant, type LogEntry } from '../../../domain/records';
 import { dayName } from '../../../i18n/timePhrases';
-import { forSelectedChild } from '../../components/childScreens';
+import { forSelectedChild, type ChildScreenProps } from '../../components/childScreens';
 import { EntryRow } from '../../components/EntryRow';
 import { Screen } from '../../components/Screen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/States';
@@ -49,10 +49,11 @@ const HistoryLine = memo(function HistoryLine({ line, child }: { line: Line; chi
   );
 });
 
-function Entries({ child, filter }: { child: ChildProfile; filter: Filter }) {
+function Entries({ overview, filter }: ChildScreenProps & { filter: Filter }) {
+  const { child } = overview;
   const { t } = useWords();
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useHistory(
-    child,
+    overview,
     filter === 'all' ? ['readings', 'doses'] : [filter],
   );
   const lines = useMemo(() => withDayHeadings(data?.pages.flat() ?? []), [data]);
@@ -86,7 +87,8 @@ function Entries({ child, filter }: { child: ChildProfile; filter: Filter }) {
   );
 }
 
-export const HistoryScreen = forSelectedChild(function History({ overview: { child } }) {
+export const HistoryScreen = forSelectedChild(function History({ overview }) {
+  const { child } = overview;
   const { t } = useWords();
   const [filter, setFilter] = useState<Filter>('all');
   // Behind another tab, every save would read again all the pages that had been scrolled through.
@@ -105,7 +107,7 @@ export const HistoryScreen = forSelectedChild(function History({ overview: { chi
   );
   return (
     <Screen aboveTabs header={header}>
-      {isCurrentTab && <Entries key={`${child.id} ${filter}`} child={child} filter={filter} />}
+      {isCurrentTab && <Entries key={`${child.id} ${filter}`} overview={overview} filter={filter} />}
     </Screen>
   );
 });

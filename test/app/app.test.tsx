@@ -15,6 +15,7 @@ const isAndroid = Platform.OS === 'android';
 const tap = async (label) => {
   const target = (await screen.findAllByLabelText(label)).at(-1);
   await act(async () => fireEvent.press(target));
+  await act(() => jest.advanceTimersByTimeAsync(10));
 };
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const cardShows = async (medicine, text) =>

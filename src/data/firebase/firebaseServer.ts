@@ -24,7 +24,13 @@ import { FunctionsError, httpsCallable, type Functions } from 'firebase/function
 
 import type { Family } from '../../domain/family/family';
 import type { Instant, RecordKind } from '../../domain/records';
-import { SERVER_PROBLEMS, ServerError, type FamilyServer, type SharedDocument } from '../sync/FamilyServer';
+import {
+  problemOf,
+  SERVER_PROBLEMS,
+  ServerError,
+  type FamilyServer,
+  type SharedDocument,
+} from '../sync/FamilyServer';
 
 export interface FirebaseProject {
   app: FirebaseApp;
@@ -84,10 +90,13 @@ export function firebaseServer({ app, auth, functions, openFirestore }: Firebase
       where('syncedAt', '>', Timestamp.fromMillis(after)),
       orderBy('syncedAt', 'desc'),
     );
-  const call = <Reply = void>(name: string, data: object) =>
-    attempt(
-      async () => (await httpsCallable<object, Reply>(functions, name, { timeout: CALL_TIMEOUT })(data)).data,
-    );
+
+  /** Every callable is safe to repeat, so one that gets no proper answer is tried once more. */
+  function call<Reply = void>(name: string, data: object): Promise<Reply> {
+    const callable = httpsCallable<object, Reply>(functions, name, { timeout: CALL_TIMEOUT });
+    const once = () => attempt(async () => (await callable(data)).data);
+    return once().catch((error) => (problemOf(error) === 'unreachable' ? once() : Promise.reject(error)));
+  }
 
   // Two sign-ins at once would make two users, and the second would replace a family's member.
   let signingIn: Promise<string> | null = null;

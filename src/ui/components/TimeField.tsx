@@ -16,7 +16,7 @@ import { capitalised, dotted, type Words } from '../../i18n/words';
 import { useHost } from '../hooks/appContext';
 import { useNow } from '../hooks/useNow';
 import { Chips } from '../primitives/Chips';
-import { Field } from '../primitives/Field';
+import { Field, FieldError } from '../primitives/Field';
 
 interface TimeFieldProps {
   value: EntryTime;
@@ -56,9 +56,10 @@ export function TimeField({ value, storedAt, error, onChange }: TimeFieldProps) 
     <Field
       label={t('form.time')}
       hint={
-        picked === null ? null : dotted(capitalised(dayAndTime(words, picked, now)), ago(words, picked, now))
+        picked === null || problem
+          ? null
+          : dotted(capitalised(dayAndTime(words, picked, now)), ago(words, picked, now))
       }
-      error={problem ? timeProblemText(words, problem) : error}
     >
       <Chips
         label={t('form.time')}
@@ -83,6 +84,8 @@ export function TimeField({ value, storedAt, error, onChange }: TimeFieldProps) 
           onChange={(at) => at !== null && pick(floorToMinute(at))}
         />
       )}
+      {/* Always about the time shown now. A refused save only brings it back into view. */}
+      <FieldError key={error} message={problem && timeProblemText(words, problem)} />
     </Field>
   );
 }

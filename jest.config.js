@@ -18,6 +18,16 @@ const onPhone = (platform) => ({
 });
 
 module.exports = {
-  projects: [inNode('unit'), inNode('firebase'), inNode('native'), onPhone('ios'), onPhone('android')],
+  projects: [
+    inNode('unit'),
+    {
+      ...inNode('firebase'),
+      setupFiles: ['<rootDir>/test/firebase/network.ts'],
+      resolver: '<rootDir>/test/firebase/resolver.js',
+    },
+    inNode('native'),
+    onPhone('ios'),
+    onPhone('android'),
+  ],
   testTimeout: 120_000,
 };

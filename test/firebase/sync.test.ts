@@ -122,6 +122,39 @@ test('a phone that never heard the reply to its join shares nothing with that fa
   expect(await sitter.app.overviews()).toMatchObject([{ child: { name: 'Zoe' } }]);
 });
 
+test('a call whose reply is lost is made again, and takes effect once', async () => {
+  const gran = await anotherPhone();
+  const send = globalThis.fetch;
+  let joins = 0;
+  const requests = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    const reply = await send(url, options);
+    if (String(url).endsWith('/joinFamily') && ++joins === 1) throw new TypeError('Network request failed');
+    return reply;
+  });
+  await gran.join(mum).finally(() => requests.mockRestore());
+  expect(joins).toBe(2);
+  expect(gran.app.store.settings.getState().family.memberIds).toEqual([mum.uid, dad.uid, gran.uid]);
+});
+
+test('switching sync off during a slow sign-in stores no user, and switching it on again works', async () => {
+  const gran = await anotherPhone();
+  const server = await gran.openServer();
+  const signingIn = new Promise((started) => {
+    const signIn = () => new Promise((finish) => started(finish));
+    jest.spyOn(gran, 'openServer').mockResolvedValueOnce({ ...server, signIn });
+  });
+  await gran.app.sync.setEnabled(true);
+  const finishSignIn = await signingIn;
+  await gran.app.sync.setEnabled(false);
+  finishSignIn(gran.uid);
+  expect(await gran.app.sync.refresh()).toBe(false);
+  expect(gran.app.store.settings.getState().uid).toBeNull();
+
+  await gran.join(mum);
+  await gran.settle();
+  expect(await gran.app.overviews()).toHaveLength(1);
+});
+
 test('a dose that could not be stored on arrival is pulled again, and the phone is unproven meanwhile', async () => {
   dad.app.world.failOn = /INTO "doses"/;
   await mum.app.dose(ada);
@@ -134,13 +167,8 @@ test('a dose that could not be stored on arrival is pulled again, and the phone 
 
 test('a link that has died in silence proves nothing, and is replaced', async () => {
   await dad.app.store.changeSettings({ disclaimerAcceptedAt: 1 });
-  dad.link.silence();
-  const reply = await dad.app.assistant({
-    id: 'asked',
-    expiresAt: Infinity,
-    command: 'doseStatus',
-    medicine: 'ibuprofen',
-  });
+  const question = { id: 'asked', expiresAt: Infinity, command: 'doseStatus', medicine: 'ibuprofen' };
+  const reply = await dad.link.silentDuring(() => dad.app.assistant(question));
   expect(reply.speech).toMatch(/^Allowed now.*Last synced/);
   await mum.app.dose(ada);
   await settleAll(phones);

@@ -5,6 +5,7 @@ import { createPortal } from 'react-dom';
 
 import { createApp } from '../src/App';
 import { expoDevice } from '../src/data/device/expoDevice';
+import { openBrowserDatabase } from './standIns/browserDatabase';
 import { BrowserDateField } from './standIns/BrowserDateField';
 import { browserFiles } from './standIns/browserFiles';
 import { movableNow } from './standIns/clock';
@@ -17,6 +18,7 @@ function createPreview() {
       ...expoDevice,
       ...output,
       now: movableNow,
+      openDatabase: openBrowserDatabase,
       notifications,
       launcher,
       files: browserFiles,

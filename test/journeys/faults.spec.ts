@@ -112,6 +112,39 @@ test('moving the clock both ways loses nothing, and never allows an early dose',
   await expect(phone.card('paracetamol')).toContainText(/Next at 18:00.*2 of 4 doses/);
 });
 
+/** Read from a page that is not the app, so that SQLite has let go of its files. */
+async function databaseFilesHold({ page }, text) {
+  await page.goto(`${process.env.FEVERLIGHT_URL}/metadata.json`);
+  const found = await page.evaluate(async (sought) => {
+    const entries = [await navigator.storage.getDirectory()];
+    for (const entry of entries) {
+      if (entry.kind === 'directory') entries.push(...(await Array.fromAsync(entry.values())));
+      else if ((await (await entry.getFile()).text()).includes(sought)) return true;
+    }
+    return false;
+  }, text);
+  await page.goto(process.env.FEVERLIGHT_URL);
+  return found;
+}
+
+test('what is purged or erased leaves no trace in the database’s files', async ({ phone }) => {
+  await phone.start({ name: 'Wilhelmina', ...ONE_YEAR_OLD });
+  await phone.logReading({ degrees: '39', note: 'A private note' });
+  await phone.tap('Undo');
+  await expect(phone.button('Redo')).toBeVisible();
+  expect(await databaseFilesHold(phone, 'A private note')).toBe(true);
+
+  await expect(phone.card('paracetamol')).toBeVisible();
+  await phone.returnAt(at('10:00', 31));
+  await phone.logReading({ degrees: '37' });
+  expect(await databaseFilesHold(phone, 'A private note')).toBe(false);
+
+  await phone.openSetting('Backup');
+  await phone.tap('Erase everything', 'Erase this phone', 'I understand');
+  await expect(phone.button('Keep offline')).toBeVisible();
+  expect(await databaseFilesHold(phone, 'Wilhelmina')).toBe(false);
+});
+
 test('an idle dashboard runs no query, and redraws only when a figure changes', async ({ newPhone }) => {
   const phone = await afterOneDose(newPhone);
   await phone.page.reload();

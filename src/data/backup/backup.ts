@@ -80,5 +80,6 @@ export async function restoreBackup(
   const entries = entriesToRestore(backup, await loadAllData(tx.db), tx.settings);
   for (const kind of ENTRY_KINDS) await tx.put(kind, entries[kind]);
   await putRows(tx.db, medicineSettings, entries.medicineSettings);
+  tx.emptiesLog = true;
   return (tx.recordsChanged ||= entries.medicineSettings.length > 0);
 }

@@ -41,6 +41,7 @@ export async function purgeDeleted(tx: Transaction): Promise<void> {
   ];
   for (const table of CHILD_TABLES) await tx.db.delete(table).where(notInArray(table.childId, kept));
   await tx.changeSettings({ purgedAt: tx.now });
+  tx.emptiesLog = true;
 }
 
 /** Hard deletes, so that nothing is left to push to the family. */
@@ -48,4 +49,5 @@ export async function eraseEverything(tx: Transaction): Promise<void> {
   for (const table of [children, ...CHILD_TABLES]) await tx.db.delete(table);
   await tx.changeSettings(freshSettings(tx.device));
   tx.recordsChanged = true;
+  tx.emptiesLog = true;
 }

@@ -8,6 +8,8 @@ import { writeSettings, type Settings } from './settings';
 export class Transaction {
   readonly now: Instant;
   recordsChanged = false;
+  /** Set by a change that erases records or writes very many, so that neither stays in SQLite's log. */
+  emptiesLog = false;
 
   constructor(
     readonly db: Database,

@@ -18,6 +18,13 @@ export interface Store {
   onRecordsChanged(listener: () => void): Unsubscribe;
 }
 
+const PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;       -- A dose that was confirmed survives a flat battery.
+  PRAGMA wal_autocheckpoint = 100; -- Each launch reads the log, so it is kept short.
+  PRAGMA secure_delete = ON;       -- Erased records don't linger in free pages.
+`;
+
 async function atomically<Result>(connection: SqlConnection, work: () => Promise<Result>): Promise<Result> {
   await connection.execAsync('BEGIN IMMEDIATE');
   try {
@@ -36,8 +43,7 @@ export async function openStore(device: Device): Promise<Store> {
   const db = drizzle(async (query, params) => ({
     rows: (await connection.getAllAsync<object>(query, params)).map(Object.values),
   }));
-  // Purged and erased health records must not linger in the file's free pages.
-  await connection.execAsync('PRAGMA secure_delete = ON');
+  await connection.execAsync(PRAGMAS);
   const saved = await atomically(connection, async () => {
     await migrate(connection);
     return loadSettings(db, device);
@@ -59,6 +65,8 @@ export async function openStore(device: Device): Promise<Store> {
       const result = await atomically(connection, () => work(tx));
       settings.setState(tx.settings, true);
       if (tx.recordsChanged) recordsChanged.emit();
+      // The change is safe either way, and the daily purge tries again.
+      if (tx.emptiesLog) await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
       return result;
     });
 

@@ -16,6 +16,9 @@ test('a repeat dose takes 2 taps and no typing, and can be undone', async ({ pho
 
   await phone.tap('Undo');
   await expect(phone.card('paracetamol')).toContainText(/Allowed now.*Last: 120 mg at 10:00/);
+  // By keyboard, since a second tap on the same spot would be taken for a double tap.
+  await phone.button('Redo').press('Enter');
+  await expect(phone.card('paracetamol')).toContainText(/4 h.*2 of 4 doses.*Last: 120 mg at 14:00/);
 });
 
 test('three quick taps save one dose, at the moment of saving', async ({ phone }) => {

@@ -30,8 +30,10 @@ export interface EntryChange<Kind extends EntryKind = EntryKind> {
 
 /** What saving a dose and a reading have in common: the child, the version being replaced, and shared fields. */
 export async function prepareEntry<Kind extends LogKind>(tx: Transaction, kind: Kind, draft: EntryDraft) {
-  const child = await requireChild(tx, draft.childId);
-  const before = await selectById(tx.db, kind, draft.id);
+  const [child, before] = await Promise.all([
+    requireChild(tx, draft.childId),
+    selectById(tx.db, kind, draft.id),
+  ]);
   requireOwnership(tx, before, child);
   const change: EntryChange<Kind> = { kind, id: draft.id, before };
   const fields = {

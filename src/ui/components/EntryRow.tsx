@@ -64,17 +64,20 @@ export function EntryRow({ entry, child, time }: EntryRowProps) {
     else navigation.navigate('LogTemperature', { childId: child.id, reading: entry });
   }
 
-  const aside = (
+  const when = (
+    <Text variant="small" tone="second">
+      {time}
+    </Text>
+  );
+  const aside = entry.note ? (
     <Row gap="xs">
-      {!!entry.note && (
-        <View testID="note-icon" role="img" aria-label={t('history.hasNote')}>
-          <Icon name="note" colour={palette.second} size={16} />
-        </View>
-      )}
-      <Text variant="small" tone="second">
-        {time}
-      </Text>
+      <View testID="note-icon" role="img" aria-label={t('history.hasNote')}>
+        <Icon name="note" colour={palette.second} size={16} />
+      </View>
+      {when}
     </Row>
+  ) : (
+    when
   );
   const label = dotted(title, how, author, time, override, notSent, entry.note && t('history.hasNote'));
   return (

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { memo, useDeferredValue, type ComponentType } from 'react';
 
 import type { ChildOverview } from '../../domain/children/overview';
 import { useWords } from '../hooks/appContext';
@@ -29,11 +29,13 @@ export function forSelectedChild(Content: ComponentType<ChildScreenProps>) {
 
 /** For a screen that stays with the child it was opened for, whoever is selected meanwhile. */
 export function forRouteChild<Params extends { childId: string }>(
-  Content: ComponentType<ChildScreenProps & { params: Params }>,
+  component: ComponentType<ChildScreenProps & { params: Params }>,
 ) {
+  const Content = memo(component);
   return function RouteChildScreen({ route: { params } }: { route: { params: Params } }) {
     const { t } = useWords();
-    const overview = useOverviews().find(({ child }) => child.ids.includes(params.childId));
+    // Deferred, so that a form which has saved closes without first redrawing for its own entry.
+    const overview = useDeferredValue(useOverviews()).find(({ child }) => child.ids.includes(params.childId));
     if (overview) return <Content key={params.childId} overview={overview} params={params} />;
     return (
       <StackScreen title={t('profile.title')}>

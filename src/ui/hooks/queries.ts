@@ -1,4 +1,11 @@
-import { notifyManager, QueryClient, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  queryOptions,
+  replaceEqualDeep,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 
 import type { Services } from '../../data/openServices';
 import {
@@ -73,12 +80,14 @@ export function useDosesAround({ child, doses }: ChildOverview, pickedAt: Instan
 export function useHistory(overview: ChildOverview, kinds: LogKind[]) {
   const { ids } = overview.child;
   const recent = asHistoryPage(kinds.map((kind) => overview[kind]));
+  // The newest entries are in memory already, so the list needn't wait for its first page, or redraw for it.
+  const inMemory = recent.length > 0 ? { pages: [recent], pageParams: [null] } : undefined;
   const { store } = useServices();
   return useInfiniteQuery({
     queryKey: ['records', 'history', ids, kinds],
     queryFn: ({ pageParam }) => store.read((db) => loadHistoryPage(db, ids, kinds, pageParam)),
-    // The newest entries are in memory already, so the list needn't wait for its first page.
-    placeholderData: recent.length > 0 ? { pages: [recent], pageParams: [null] } : undefined,
+    placeholderData: inMemory,
+    structuralSharing: (shown, read) => replaceEqualDeep(shown ?? inMemory, read),
     initialPageParam: null as LogEntry | null,
     getNextPageParam: (page) => (page.length < HISTORY_PAGE_SIZE ? null : page.at(-1)),
     gcTime: 0,

@@ -64,7 +64,9 @@ export function useFormScreen<Values extends FieldValues>(
   return {
     ...task,
     values: useWatch({ control }) as Values,
-    errorOf: (field: Path<Values>) => formState.errors[field]?.message as string | undefined,
+    // Reading the errors any earlier would make the first Save render the whole form before it writes.
+    errorOf: (field: Path<Values>) =>
+      formState.isSubmitted ? (formState.errors[field]?.message as string | undefined) : undefined,
     reject: (field: Path<Values>, message: string) => setError(field, { message }),
 
     set: <Name extends Path<Values>>(field: Name, value: PathValue<Values, Name>) =>

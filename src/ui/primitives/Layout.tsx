@@ -4,14 +4,21 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../theme/tokens';
 import { Text } from './Text';
 
+const GAPS = StyleSheet.create({
+  xs: { gap: SPACE.xs },
+  s: { gap: SPACE.s },
+  m: { gap: SPACE.m },
+  l: { gap: SPACE.l },
+});
+
 interface StackProps extends ViewProps {
-  gap?: keyof typeof SPACE;
+  gap?: keyof typeof GAPS;
   /** Takes the room that is left in its row. */
   fill?: boolean;
 }
 
 export function Stack({ gap, fill, style, ...rest }: StackProps) {
-  return <View style={[gap && { gap: SPACE[gap] }, fill && styles.fill, style]} {...rest} />;
+  return <View style={[gap && GAPS[gap], fill && styles.fill, style]} {...rest} />;
 }
 
 interface RowProps extends StackProps {
@@ -21,14 +28,13 @@ interface RowProps extends StackProps {
 }
 
 export function Row({ gap = 's', fill, spread, wrap, style, ...rest }: RowProps) {
-  const gaps = { columnGap: SPACE[gap], rowGap: wrap ? SPACE[gap] : 0 };
   return (
     <View
       style={[
         styles.row,
-        gaps,
+        GAPS[gap],
         fill && styles.fill,
-        (spread || wrap) && styles.wrap,
+        wrap ? styles.wrap : styles.tightLines,
         spread && styles.spread,
         style,
       ]}
@@ -51,7 +57,8 @@ export function Section({ title, children }: { title: string; children?: ReactNo
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },
-  spread: { justifyContent: 'space-between' },
+  tightLines: { rowGap: 0 },
+  spread: { flexWrap: 'wrap', justifyContent: 'space-between' },
   fill: { flex: 1 },
   section: { marginTop: SPACE.xs },
 });

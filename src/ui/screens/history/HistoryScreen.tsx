@@ -52,7 +52,7 @@ const HistoryLine = memo(function HistoryLine({ line, child }: { line: Line; chi
 function Entries({ overview, filter }: ChildScreenProps & { filter: Filter }) {
   const { child } = overview;
   const { t } = useWords();
-  const { data, isError, refetch, hasNextPage, fetchNextPage } = useHistory(
+  const { data, isPlaceholderData, isError, refetch, hasNextPage, fetchNextPage } = useHistory(
     overview,
     filter === 'all' ? ['readings', 'doses'] : [filter],
   );
@@ -75,7 +75,8 @@ function Entries({ overview, filter }: ChildScreenProps & { filter: Filter }) {
   return (
     <FlashList
       data={lines}
-      drawDistance={120}
+      // The rows in view come first. Those below follow with the first page from the database.
+      drawDistance={isPlaceholderData ? 0 : undefined}
       keyExtractor={(line) => (typeof line === 'number' ? String(line) : line.id)}
       getItemType={(line) => typeof line}
       renderItem={({ item }) => <HistoryLine line={item} child={child} />}

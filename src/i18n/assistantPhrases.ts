@@ -32,8 +32,8 @@ export const sayDoseSaved = (words: Words, { name }: Child, dose: Dose): string 
     name,
     medicine: medicineWord(words, dose.medicine),
     mg: mgText(words, dose.mg),
-    // Spelled out, since a voice reads "mg/5 mL" with its slash.
     amount: amountText(words, amountOf(dose), dose.form),
+    // Spelled out, since a voice reads "mg/5 mL" with its slash.
     strength: dose.form === 'liquid' ? strengthText(words, dose) : mgText(words, dose.labelMg),
   });
 

@@ -1,5 +1,4 @@
-import { rememberedBottle, statusOf, type ChildOverview } from '../../domain/children/overview';
-import { bottleInHand, repeatAmount } from '../../domain/dosing/repeatDose';
+import { repeatOf, statusOf, type ChildOverview } from '../../domain/children/overview';
 import { RIGHT_NOW } from '../../domain/input/entryTime';
 import type { Medicine } from '../../domain/records';
 import { adviceFor } from '../../domain/temperature/advice';
@@ -36,8 +35,7 @@ export async function repeatDose(context: CommandContext, medicine: Medicine): P
   const status = statusOf(overview, medicine, words.region, tx.now);
   if (!status.allowed) return `${tellStatus(context, medicine)} ${words.t('assistant.nothingRecorded')}`;
 
-  const strength = bottleInHand(status, rememberedBottle(overview, medicine));
-  const amount = strength && repeatAmount(child, status, strength, tx.now);
+  const { strength, amount } = repeatOf(overview, status, tx.now);
   const result =
     strength && amount
       ? await saveDose(tx, { ...draftFor(context), medicine, strength, amount, override: null })

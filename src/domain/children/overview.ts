@@ -1,4 +1,5 @@
 import { doseStatus, type DoseStatus } from '../dosing/doseStatus';
+import { bottleInHand, repeatAmount } from '../dosing/repeatDose';
 import { strengthOf, type Strength } from '../dosing/strength';
 import type { Region } from '../limits';
 import type { Dose, Instant, Medicine, MedicineSetting, Reading } from '../records';
@@ -27,4 +28,10 @@ export function rememberedBottle({ medicineSettings }: ChildOverview, medicine: 
     .filter((setting) => setting.medicine === medicine)
     .sort((a, b) => b.updatedAt - a.updatedAt);
   return latest ? strengthOf(latest) : null;
+}
+
+/** What the next dose can take from the last without a question, on the card, in the form or by voice. */
+export function repeatOf(overview: ChildOverview, status: DoseStatus, now: Instant) {
+  const strength = bottleInHand(status, rememberedBottle(overview, status.medicine));
+  return { strength, amount: strength && repeatAmount(overview.child, status, strength, now) };
 }

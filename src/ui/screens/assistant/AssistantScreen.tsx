@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { rememberedBottle, statusOf } from '../../../domain/children/overview';
-import { bottleInHand, repeatAmount } from '../../../domain/dosing/repeatDose';
+import { repeatOf, statusOf } from '../../../domain/children/overview';
 import { MEDICINES, type Medicine } from '../../../domain/records';
 import { MINUTE } from '../../../domain/time';
 import { amountWithStrength, medicineName } from '../../../i18n/dosePhrases';
@@ -64,9 +63,9 @@ export function AssistantScreen({ route: { params } }: { route: { params: RootSt
     };
     if (!medicine) return <Button {...save} />;
     const status = statusOf(overview, medicine, words.region, now);
-    const bottle = bottleInHand(status, rememberedBottle(overview, medicine));
-    const amount = status.allowed && bottle && repeatAmount(child, status, bottle, now);
-    if (amount) return <Button {...save} detail={amountWithStrength(words, amount, bottle)} />;
+    const { strength, amount } = repeatOf(overview, status, now);
+    if (status.allowed && strength && amount)
+      return <Button {...save} detail={amountWithStrength(words, amount, strength)} />;
     return (
       <Button
         kind="secondary"

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { rememberedBottle, statusOf, type ChildOverview } from '../../../domain/children/overview';
+import { repeatOf, statusOf, type ChildOverview } from '../../../domain/children/overview';
 import { suggestAmount } from '../../../domain/dosing/amount';
 import type { DoseStatus } from '../../../domain/dosing/doseStatus';
-import { bottleInHand } from '../../../domain/dosing/repeatDose';
 import { isShared } from '../../../domain/family/family';
 import { DOSE_LIMITS } from '../../../domain/limits';
 import type { Instant, Medicine } from '../../../domain/records';
@@ -56,7 +55,7 @@ function explanation(words: Words, overview: ChildOverview, status: DoseStatus, 
   }
   if (wait) return waitText(words, wait, medicine, now);
   if (!suggestion) return t('status.followPack');
-  const bottle = bottleInHand(status, rememberedBottle(overview, medicine));
+  const bottle = repeatOf(overview, status, now).strength;
   const amount = bottle && suggestAmount(suggestion, bottle);
   return t(suggestion.limitedByDailyCap ? 'status.upToWhatIsLeft' : 'status.upTo', {
     amount: bottle && amount ? amountWithStrength(words, amount, bottle) : mgText(words, suggestion.highMg),

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { rememberedBottle, statusOf, type ChildOverview } from '../../../domain/children/overview';
+import { rememberedBottle, repeatOf, statusOf, type ChildOverview } from '../../../domain/children/overview';
 import { amountOf, LARGEST_AMOUNT, mgIn, parseAmount } from '../../../domain/dosing/amount';
 import { breachKeys, checkDose, isSameDose } from '../../../domain/dosing/checkDose';
-import { bottleInHand, bottlesToAskAbout, repeatAmount } from '../../../domain/dosing/repeatDose';
+import { bottlesToAskAbout } from '../../../domain/dosing/repeatDose';
 import { isSameStrength, strengthOf, type Strength } from '../../../domain/dosing/strength';
 import { resolveEntryTime, RIGHT_NOW, type EntryTime } from '../../../domain/input/entryTime';
 import { newest } from '../../../domain/order';
@@ -51,10 +51,8 @@ export function useDoseForm(
   const overview = { ...live, doses: live.doses.filter((dose) => dose.id !== id) };
 
   function lastUse(medicine: Medicine): Pick<DoseValues, 'medicine' | 'strength' | 'amount'> {
-    const status = statusOf(overview, medicine, region, now);
-    const strength = bottleInHand(status, rememberedBottle(overview, medicine));
-    const amount = strength && !edited ? repeatAmount(child, status, strength, now) : null;
-    return { medicine, strength, amount: amount ? format.number(amount) : '' };
+    const { strength, amount } = repeatOf(overview, statusOf(overview, medicine, region, now), now);
+    return { medicine, strength, amount: amount && !edited ? format.number(amount) : '' };
   }
 
   const valuesOf = (dose: Dose): DoseValues => ({

@@ -62,7 +62,9 @@ test('both log offline and both get the alert, which only the later author can r
   await expect(mum.card('paracetamol')).toContainText('1 of 4 doses');
 });
 
-test('both had added the same child before joining', async ({ newPhone }) => {
+test('both had added the same child before joining, and deleting one profile warns the other', async ({
+  newPhone,
+}) => {
   const { mum, second: dad, code } = await familyAndNewPhone(newPhone);
   await mum.logDose();
   await dad.start(THREE_YEAR_OLD);
@@ -73,6 +75,12 @@ test('both had added the same child before joining', async ({ newPhone }) => {
   await expect(mum.card('ibuprofen')).toContainText('by Dad');
   await mum.tap(/Switch child$/);
   await expect(mum.dialog().getByRole('button', { name: /^Ada,/ })).toHaveCount(1);
+
+  await mum.tap('Ada’s profile', 'Edit child', 'Delete child', 'Delete');
+  await expect(dad.alert('Recent doses may be missing')).toBeVisible();
+  await expect(dad.card('ibuprofen')).toContainText('1 of 3 doses');
+  await dad.tap('OK');
+  await expect(dad.alert('Recent doses may be missing')).toHaveCount(0);
 });
 
 test('a dose arrives while the other’s form is open, and is read-only there', async ({ newPhone }) => {
@@ -108,6 +116,22 @@ test('any caregiver can update the weight, and stays in the family after a resta
   );
   await dad.setOffline(true);
   expect(await dad.say('When can I give ibuprofen')).toMatch(/^Allowed now.*Last synced/);
+});
+
+test('saving an open Edit child form keeps a weight that arrived meanwhile', async ({ newPhone }) => {
+  const { mum, dad } = await twoCaregivers(newPhone);
+  await mum.openProfile();
+  await mum.tap('Edit child');
+  await mum.field('Name').fill('Adah');
+  await dad.openProfile();
+  await dad.tap('Update');
+  await dad.field('Weight').fill('12');
+  await dad.save();
+  await expect(mum.page.getByText('3 years · 12 kg')).toBeAttached();
+  await mum.save();
+  await expect(dad.text('Adah')).toBeVisible();
+  await mum.tap('Close');
+  await mum.showsChild('12 kg');
 });
 
 test('a removed member keeps local data and sees "Sync paused"', async ({ newPhone }) => {

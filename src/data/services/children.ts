@@ -1,15 +1,11 @@
 import { nextColour } from '../../domain/children/colour';
+import type { Identity } from '../../domain/children/merges';
 import { canChange, canMerge } from '../../domain/family/family';
-import type { Child, Instant, Medicine, ProfileEntry } from '../../domain/records';
+import type { Instant, Medicine, ProfileEntry } from '../../domain/records';
 import { loadProfiles } from '../store/childQueries';
 import { selectRecords } from '../store/rows';
 import type { Transaction } from '../store/Transaction';
 import { requireChild, requireOwnership, WriteRefused } from './refusals';
-
-export interface ChildDetails extends Pick<Child, 'name' | 'birthDate'> {
-  /** A new weighing, if there is one. */
-  weightKg: number | null;
-}
 
 type Fact = Pick<ProfileEntry, 'kind'> & Partial<Pick<ProfileEntry, 'weightKg' | 'medicine' | 'reason'>>;
 
@@ -38,22 +34,22 @@ export const liftAvoidMark = (tx: Transaction, childId: string, medicine: Medici
 export const recordAdviceTaken = (tx: Transaction, childId: string, excessKnownSince: Instant) =>
   addProfileEntry(tx, childId, { kind: 'adviceTaken' }, excessKnownSince);
 
-export async function addChild(tx: Transaction, { weightKg, ...details }: ChildDetails): Promise<string> {
+export async function addChild(
+  tx: Transaction,
+  { weightKg, ...identity }: Identity & { weightKg: number | null },
+): Promise<string> {
   const colour = nextColour(await loadProfiles(tx.db));
-  const child = { ...tx.stamp(), ...details, colour, familyId: null, mergedInto: null, createdAt: tx.now };
+  const child = { ...tx.stamp(), ...identity, colour, familyId: null, mergedInto: null, createdAt: tx.now };
   await tx.put('children', [child]);
   if (weightKg !== null) await recordWeight(tx, child.id, weightKg);
   await tx.changeSettings({ selectedChildId: child.id });
   return child.id;
 }
 
-export async function editChild(tx: Transaction, id: string, { weightKg, ...details }: ChildDetails) {
+export async function editChild(tx: Transaction, id: string, identity: Identity): Promise<void> {
   const child = await requireChild(tx, id);
-  if (details.name !== child.name || details.birthDate !== child.birthDate) {
-    requireOwnership(tx, child, child);
-    await tx.edit('children', child, details);
-  }
-  if (weightKg !== null) await recordWeight(tx, id, weightKg);
+  requireOwnership(tx, child, child);
+  await tx.edit('children', child, identity);
 }
 
 /** Hides the child and so all their records, which the purge erases with the profile. */

@@ -27,7 +27,7 @@ export function resolveMerges(children: Child[]): { child: Child; duplicates: Ch
     }));
 }
 
-type Identity = Pick<Child, 'name' | 'birthDate'>;
+export type Identity = Pick<Child, 'name' | 'birthDate'>;
 
 export const haveSameName = (a: Identity, b: Identity): boolean =>
   tidyName(a.name).toLowerCase() === tidyName(b.name).toLowerCase();

@@ -1,11 +1,13 @@
-import { addChild, editChild } from '../../../data/services/children';
+import { useState } from 'react';
+
+import { addChild, editChild, recordWeight } from '../../../data/services/children';
 import { keepChildLocal, shareChild } from '../../../data/services/sharing';
 import { birthDateProblem } from '../../../domain/children/age';
-import { looksLikeSameChild } from '../../../domain/children/merges';
+import { looksLikeSameChild, type Identity } from '../../../domain/children/merges';
 import type { ChildProfile } from '../../../domain/children/profile';
 import { parseWeight, type WeightUnit } from '../../../domain/children/weight';
 import { tidyName } from '../../../domain/input/text';
-import { MAX_LENGTH, type Child } from '../../../domain/records';
+import { MAX_LENGTH } from '../../../domain/records';
 import { weightNumber } from '../../../i18n/childPhrases';
 import { useCaregiver, useHost, useSetting } from '../../hooks/appContext';
 import { useProfiles } from '../../hooks/queries';
@@ -23,7 +25,9 @@ interface ChildValues {
 }
 
 /** Add Child, or Edit Child when given one. */
-export function useChildForm(child?: ChildProfile) {
+export function useChildForm(edited?: ChildProfile) {
+  // As it was on opening, so that an untouched field can't undo what another phone has changed since.
+  const [child] = useState(edited);
   const { words, device } = useHost();
   const { t } = words;
   const { family, uid } = useCaregiver();
@@ -58,7 +62,7 @@ export function useChildForm(child?: ChildProfile) {
   const isWeightAsStored = weight.text.trim() === storedWeight(weight.unit).text;
 
   /** Resolves to the profile to save into, null for a new one, or undefined to go back. */
-  async function chooseProfile(identity: Pick<Child, 'name' | 'birthDate'>) {
+  async function chooseProfile(identity: Identity) {
     const existing = profiles.find((other) => looksLikeSameChild(other, identity));
     if (child || !existing) return child ?? null;
     return ask<ChildProfile | null>(
@@ -86,13 +90,15 @@ export function useChildForm(child?: ChildProfile) {
     if (weightKg === undefined || profile === undefined) return;
     await form.write(async (tx) => {
       await tx.changeSettings({ weightUnit: weight.unit });
-      if (child) return editChild(tx, child.id, { ...identity, weightKg });
-      if (profile) {
-        await tx.changeSettings({ selectedChildId: profile.id });
-        return editChild(tx, profile.id, { name: profile.name, birthDate: profile.birthDate, weightKg });
+      if (!profile) {
+        const id = await addChild(tx, { ...identity, weightKg });
+        if (asksSharing) await (sharing === 'add' ? shareChild : keepChildLocal)(tx, id);
+        return;
       }
-      const id = await addChild(tx, { ...identity, weightKg });
-      if (asksSharing) await (sharing === 'add' ? shareChild : keepChildLocal)(tx, id);
+      if (!child) await tx.changeSettings({ selectedChildId: profile.id });
+      else if (identity.name !== child.name || identity.birthDate !== child.birthDate)
+        await editChild(tx, child.id, identity);
+      if (weightKg !== null) await recordWeight(tx, profile.id, weightKg);
     });
     form.close();
   }

@@ -11,14 +11,16 @@ export const medicineWord = ({ t, region }: Words, medicine: Medicine): string =
     ? t('medicines.acetaminophen')
     : t(`medicines.${medicine}`);
 
-/** For a title. North America gets both names, since one medicine under two names is given twice. */
-export function medicineName(words: Words, medicine: Medicine): string {
-  const local = medicineWord(words, medicine);
+/** North America gets both names, since one medicine under two names is given twice. */
+function titled(words: Words, medicine: Medicine, local: string): string {
   const international = words.t(`medicines.${medicine}`);
   return capitalised(
-    local === international ? local : words.t('medicines.bothNames', { local, international }),
+    local.startsWith(international) ? local : words.t('medicines.bothNames', { local, international }),
   );
 }
+
+export const medicineName = (words: Words, medicine: Medicine): string =>
+  titled(words, medicine, medicineWord(words, medicine));
 
 export const mgText = ({ t, format }: Words, mg: number): string =>
   t('units.mg', { value: format.number(mg, 1) });
@@ -64,8 +66,9 @@ export const amountWithStrength = (words: Words, amount: number, strength: Stren
 export const givenAmount = (words: Words, dose: Dose): string =>
   amountWithStrength(words, amountOf(dose), dose);
 
-export const doseTitle = (words: Words, dose: Dose): string =>
-  `${medicineName(words, dose.medicine)} ${mgText(words, dose.mg)}`;
+/** "Acetaminophen 240 mg (paracetamol)", so that a narrow row breaks after the amount and not inside it. */
+export const doseTitle = (words: Words, { medicine, mg }: Dose): string =>
+  titled(words, medicine, `${medicineWord(words, medicine)} ${mgText(words, mg)}`);
 
 export function reminderText(words: Words, child: Child, medicine: Medicine) {
   const names = { name: child.name, medicine: medicineWord(words, medicine) };

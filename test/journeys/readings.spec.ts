@@ -132,3 +132,13 @@ test('history filters, pages to its oldest entry, and lets that be corrected', a
   await phone.save();
   await expect(phone.text('34.5 °C saved for Ada')).toBeVisible();
 });
+
+test('on a small phone, the banner that a reading raises is in view however far the dashboard was scrolled', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ viewport: { width: 320, height: 568 } });
+  await phone.start(ONE_YEAR_OLD);
+  await phone.card('ibuprofen').scrollIntoViewIfNeeded();
+  await phone.logReading({ degrees: '40.2' });
+  await expect(phone.alert('Get medical advice now')).toBeInViewport({ ratio: 1 });
+});

@@ -14,12 +14,22 @@ export const settled = (page) =>
       }),
   );
 
-/** A browser has no text-size setting, so this scales type as a phone at 200% would, with the app's own caps. */
+/** A browser has no text-size setting, so this scales type as a phone at 200% would, by each component's own props. */
 export function doubleTextSize() {
+  function growthOf(element) {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    for (; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+    }
+    return 2;
+  }
+
   const scaled = new WeakSet();
   new MutationObserver(() => {
     const fresh = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input')].filter(
-      (element) => !scaled.has(element) && !element.closest('[role=tablist], [aria-hidden=true]'),
+      (element) => !scaled.has(element),
     );
     const sizes = fresh.map((element) => [
       parseFloat(getComputedStyle(element).fontSize),
@@ -27,7 +37,7 @@ export function doubleTextSize() {
     ]);
     fresh.forEach((element, index) => {
       const [size, lineHeight] = sizes[index];
-      const growth = size >= 22 || element.closest('[data-testid=sync-badge]') ? 1.3 : size <= 12 ? 1.5 : 2;
+      const growth = growthOf(element);
       scaled.add(element);
       if (size >= 22 && element.tagName === 'INPUT') element.style.zoom = growth;
       else

@@ -179,6 +179,28 @@ export const TOURS = {
     await see(phone, 'restore');
   },
 
+  async keyboard(newPhone, see, variant) {
+    const phone = await newPhone({ now: NOW });
+    const size = phone.page.viewportSize();
+    // A browser shows no keyboard, so the window shrinks by as much as one takes.
+    async function typeInto(label, text, name, mainButton = /^Save/) {
+      await phone.field(label).fill(text);
+      await phone.page.setViewportSize({ ...size, height: Math.round(size.height * 0.58) });
+      await see(phone, name);
+      await expect(phone.field(label)).toBeInViewport({ ratio: 0.99 });
+      await expect(phone.button(mainButton)).toBeInViewport({ ratio: 0.99 });
+      await phone.page.setViewportSize(size);
+    }
+    await phone.startFrom(family(variant));
+    await phone.openDose('ibuprofen');
+    await typeInto('Amount', '10', 'keyboard-dose');
+    await phone.tap(/^Strength on the label/);
+    await typeInto('In millilitres', '5', 'keyboard-strength', /^Use this strength/);
+    await phone.tap('Close', 'Close', 'Discard', 'Log temperature');
+    await expect(phone.field('Temperature')).toBeFocused();
+    await typeInto('Note', 'Asleep again', 'keyboard-note');
+  },
+
   async shortcuts(newPhone, see, variant) {
     const phone = await newPhone({ now: NOW, userAgent: 'Android' });
     await phone.startFrom(family(variant));

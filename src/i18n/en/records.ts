@@ -63,7 +63,6 @@ export const records = {
     open: 'Restore a backup',
     title: 'Restore',
     made: 'Backup from {{date}}',
-    holds: 'What the file holds',
     oddWeight: 'This weight is unusual for the age. Check it on the profile before you give a dose.',
     nothing: 'This backup holds no children.',
     how: 'It is merged with what is on this phone. Where both have an entry, the newer one is kept.',

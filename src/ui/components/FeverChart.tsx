@@ -132,7 +132,7 @@ export function FeverChart({ spec, summary, selected, onSelect }: FeverChartProp
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.m },
-  legend: { justifyContent: 'center' },
+  legend: { justifyContent: 'center', paddingHorizontal: SPACE.m },
   halo: {
     position: 'absolute',
     width: HALO,

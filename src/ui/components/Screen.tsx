@@ -11,7 +11,7 @@ import { ScrollArea } from '../primitives/ScrollArea';
 import { Text } from '../primitives/Text';
 import { hideToast, ToastHost } from '../primitives/Toast';
 import { themedStyles } from '../theme/theme';
-import { COLUMN, SPACE, TOUCH_TARGET } from '../theme/tokens';
+import { COLUMN, PINNED_TEXT_GROWTH, SPACE, TOUCH_TARGET } from '../theme/tokens';
 import { ChildAvatar } from './ChildAvatar';
 
 interface ScreenProps {
@@ -74,11 +74,24 @@ export function StackScreen({ title, child, subtitle = child?.name, footer, chil
     <Row>
       <IconButton icon="close" label={t('actions.close')} onPress={() => navigation.goBack()} />
       <Stack fill>
-        <Text variant="subheading" role="heading" centred numberOfLines={2}>
+        <Text
+          variant="subheading"
+          role="heading"
+          centred
+          numberOfLines={2}
+          maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+        >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="small" tone="second" centred numberOfLines={1} ellipsizeMode="middle">
+          <Text
+            variant="small"
+            tone="second"
+            centred
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+          >
             {subtitle}
           </Text>
         )}

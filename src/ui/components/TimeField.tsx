@@ -17,6 +17,7 @@ import { useHost } from '../hooks/appContext';
 import { useNow } from '../hooks/useNow';
 import { Chips } from '../primitives/Chips';
 import { Field, FieldError } from '../primitives/Field';
+import { useIsNarrow } from '../theme/useIsNarrow';
 
 interface TimeFieldProps {
   value: EntryTime;
@@ -35,6 +36,7 @@ export function TimeField({ value, storedAt, error, onChange }: TimeFieldProps) 
   const { words, DateField } = useHost();
   const { t } = words;
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const [timesAsked, setTimesAsked] = useState(0);
   const [assumedYesterday, setAssumedYesterday] = useState(false);
   const picked = 'at' in value ? value.at : null;
@@ -64,6 +66,7 @@ export function TimeField({ value, storedAt, error, onChange }: TimeFieldProps) 
       <Chips
         label={t('form.time')}
         options={CHOICES}
+        perRow={isNarrow ? 2 : undefined}
         selected={'at' in value ? 'pick' : CHOICES.find((choice) => choice === value.minutesAgo)}
         nameOf={(choice) =>
           choice === 'pick'

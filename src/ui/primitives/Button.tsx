@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { tint, withOpacity } from '../theme/palette';
 import { themedStyles, usePalette } from '../theme/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
+import { useIsNarrow } from '../theme/useIsNarrow';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -34,6 +35,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { onSolid, text, accent, error, muted } = usePalette();
+  const hidesIcon = useIsNarrow() && grow;
   const ink = disabled
     ? muted
     : { primary: onSolid, secondary: text, tinted: accent, danger: error, link: accent }[kind];
@@ -49,9 +51,14 @@ export function Button({
         {busy ? (
           <ActivityIndicator color={ink} aria-hidden />
         ) : (
-          icon && <Icon name={icon} colour={ink} size={18} />
+          icon && !hidesIcon && <Icon name={icon} colour={ink} size={18} />
         )}
-        <Text variant={kind === 'link' ? 'smallStrong' : 'strong'} colour={ink} centred={kind !== 'link'}>
+        <Text
+          variant={kind === 'link' ? 'smallStrong' : 'strong'}
+          colour={ink}
+          centred={kind !== 'link'}
+          numberOfLines={2}
+        >
           {label}
         </Text>
       </Row>

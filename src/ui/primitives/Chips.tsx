@@ -18,6 +18,8 @@ interface ChipsProps<Option> {
 /** A choice of one. The chips share a line while they fit, and wrap when they don't. */
 export function Chips<Option>({ label, options, selected, perRow, nameOf, onSelect }: ChipsProps<Option>) {
   const styles = useStyles();
+  // Until one is chosen, greyed chips would look disabled.
+  const isAnswered = options.some((option) => option === selected);
   return (
     <Row wrap role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -36,7 +38,12 @@ export function Chips<Option>({ label, options, selected, perRow, nameOf, onSele
               !!perRow && { minWidth: `${100 / (perRow + 0.5)}%` },
             ]}
           >
-            <Text variant="strong" tone={checked ? 'accent' : 'second'} centred style={styles.name}>
+            <Text
+              variant="strong"
+              tone={checked ? 'accent' : isAnswered ? 'second' : 'text'}
+              centred
+              style={styles.name}
+            >
               {name}
             </Text>
           </Touch>

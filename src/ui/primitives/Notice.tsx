@@ -50,14 +50,19 @@ export function Notice({ tone, title, body, icon, action, children }: NoticeProp
   );
 }
 
+interface HintProps {
+  icon: IconName;
+  tone?: Tone;
+  maxFontSizeMultiplier?: number;
+  children: string;
+}
+
 /** A quiet line with an icon. */
-export function Hint({ icon, tone = 'second', children }: { icon: IconName; tone?: Tone; children: string }) {
+export function Hint({ icon, tone = 'second', ...text }: HintProps) {
   return (
     <Row style={styles.hint}>
       <Icon name={icon} colour={usePalette()[tone]} size={17} />
-      <Text variant="small" tone={tone}>
-        {children}
-      </Text>
+      <Text variant="small" tone={tone} {...text} />
     </Row>
   );
 }

@@ -4,6 +4,7 @@ import { Circle, Svg } from 'react-native-svg';
 
 import { bright, withOpacity } from '../theme/palette';
 import { usePalette } from '../theme/theme';
+import { useIsNarrow } from '../theme/useIsNarrow';
 import { Icon, type IconName } from './Icon';
 
 interface RingProps {
@@ -22,9 +23,10 @@ const LENGTH = 2 * Math.PI * RING.r;
 
 export const Ring = memo(function Ring({ share, colour, icon, solid }: RingProps) {
   const palette = usePalette();
+  const side = useIsNarrow() ? 44 : SIZE;
   return (
-    <View aria-hidden style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={styles.drawing}>
+    <View aria-hidden style={[styles.ring, { width: side, height: side }]}>
+      <Svg width={side} height={side} viewBox={`0 0 ${SIZE} ${SIZE}`} style={styles.drawing}>
         <Circle {...RING} stroke={withOpacity(palette.outline, 0.28)} fill={solid ? colour : 'none'} />
         <Circle
           {...RING}
@@ -34,12 +36,12 @@ export const Ring = memo(function Ring({ share, colour, icon, solid }: RingProps
           strokeDasharray={[share * LENGTH, LENGTH]}
         />
       </Svg>
-      <Icon name={icon} colour={solid ? palette.onSolid : colour} size={solid ? 30 : 22} />
+      <Icon name={icon} colour={solid ? palette.onSolid : colour} size={solid ? side / 2 : 22} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

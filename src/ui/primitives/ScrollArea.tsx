@@ -22,9 +22,7 @@ export function ScrollArea({ children }: { children: ReactNode }) {
 
   const scroller = useMemo<Scroller>(
     () => ({
-      toTop() {
-        if (frame.current.offset > 0) scrollView.current?.scrollTo({ y: 0, animated: false });
-      },
+      toTop: () => scrollView.current?.scrollTo({ y: 0, animated: false }),
       reveal(view, options) {
         if (!content.current) return;
         view?.measureLayout(content.current, (_left, top, _width, height) => {

@@ -8,7 +8,7 @@ import { create } from 'zustand';
 
 import { createSignal } from '../../data/async';
 import { themedStyles } from '../theme/theme';
-import { COLUMN, RADIUS, SPACE } from '../theme/tokens';
+import { COLUMN, PINNED_TEXT_GROWTH, RADIUS, SPACE } from '../theme/tokens';
 import { IconButton } from './IconTile';
 import { Row } from './Layout';
 import { ScrollArea } from './ScrollArea';
@@ -18,6 +18,8 @@ import { hideToast } from './Toast';
 interface SheetProps {
   title: string;
   onClose(): void;
+  /** The main action. It stays clear of the keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -34,7 +36,7 @@ const closing = createSignal();
 export const closeSheets = closing.emit;
 
 /** Open for as long as it is rendered. iOS can't show a dialog over it, so ask questions inside it. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -77,7 +79,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
                 <Row>
-                  <Text variant="subheading" role="heading" style={styles.title}>
+                  <Text
+                    variant="subheading"
+                    role="heading"
+                    maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+                    style={styles.title}
+                  >
                     {title}
                   </Text>
                   <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
@@ -85,6 +92,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
               </View>
             </GestureDetector>
             <ScrollArea>{children}</ScrollArea>
+            {!!footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -115,4 +123,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.outline,
   },
   title: { flex: 1 },
+  footer: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.xs },
 }));

@@ -3,6 +3,8 @@ import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { themedStyles, usePalette } from '../theme/theme';
 import { mostTextGrowth, SPACE, TYPE } from '../theme/tokens';
+import { useIsNarrow } from '../theme/useIsNarrow';
+import { fieldSurface } from './Field';
 import { IconButton } from './IconTile';
 import { Row } from './Layout';
 import { useScroller } from './ScrollArea';
@@ -15,14 +17,17 @@ interface StepperProps {
   upLabel: string;
   unit: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText(text: string): void;
   onStep(direction: 1 | -1): void;
   /** What the number comes to. It stays in view with the number when the keyboard opens. */
   children: ReactNode;
 }
 
-const DIGIT_WIDTH = 32;
-const SEPARATOR_WIDTH = 16;
+/** As shares of the font size. */
+const DIGIT_WIDTH = 2 / 3;
+const SEPARATOR_WIDTH = 1 / 3;
+const LEAST_WIDTH = 2.6;
 
 /** A large number that can be typed, or stepped with one thumb. */
 export function Stepper({
@@ -31,6 +36,7 @@ export function Stepper({
   upLabel,
   unit,
   value,
+  autoFocus,
   onChangeText,
   onStep,
   children,
@@ -46,9 +52,10 @@ export function Stepper({
   const [stepped, setStepped] = useState(false);
   useAnnouncement(stepped ? `${value} ${unit}` : null);
 
-  const growth = mostTextGrowth(TYPE.hero.fontSize);
+  const fontSize = useIsNarrow() ? 34 : TYPE.hero.fontSize;
+  const growth = mostTextGrowth(fontSize);
   const digits = value.replace(/[.,]/g, '').length;
-  const width = Math.max(digits, 2) * DIGIT_WIDTH + (value.length - digits) * SEPARATOR_WIDTH;
+  const width = Math.max(digits * DIGIT_WIDTH + (value.length - digits) * SEPARATOR_WIDTH, LEAST_WIDTH);
 
   function setFocused(focused: boolean) {
     setValueAtFocus(focused ? value : null);
@@ -79,12 +86,16 @@ export function Stepper({
             onChangeText={type}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
+            autoFocus={autoFocus}
             inputMode="decimal"
             autoComplete="off"
             keyboardAppearance={palette.scheme}
             selectionColor={palette.accent}
             maxFontSizeMultiplier={growth}
-            style={[styles.input, { width: width * Math.min(fontScale, growth) }]}
+            style={[
+              styles.input,
+              { fontSize, width: width * fontSize * Math.min(fontScale, growth) + SPACE.xs },
+            ]}
           />
           <Text variant="subheading" tone="second" style={styles.unit}>
             {unit}
@@ -101,13 +112,13 @@ const useStyles = themedStyles((palette) => ({
   frame: { gap: SPACE.s },
   number: { justifyContent: 'center', alignItems: 'flex-end' },
   input: {
+    ...fieldSurface(palette),
     ...TYPE.hero,
     maxWidth: '100%',
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
     textAlign: 'center',
     color: palette.text,
-    borderBottomWidth: 1,
-    borderColor: palette.outline,
   },
   unit: { paddingBottom: 6 },
 }));

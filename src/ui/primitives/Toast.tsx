@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { withOpacity } from '../theme/palette';
 import { themedStyles, usePalette } from '../theme/theme';
-import { COLUMN, RADIUS, SPACE } from '../theme/tokens';
+import { COLUMN, PINNED_TEXT_GROWTH, RADIUS, SPACE } from '../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -45,7 +45,12 @@ export function ToastHost() {
     <View style={styles.anchor}>
       <Row role="status" style={styles.toast}>
         <Icon name="check" colour={palette.accent} />
-        <Text variant="smallStrong" numberOfLines={3} style={styles.message}>
+        <Text
+          variant="smallStrong"
+          numberOfLines={3}
+          maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+          style={styles.message}
+        >
           {message}
         </Text>
         {action && <Button kind="tinted" ignoreStrayTap label={action.label} onPress={act} />}

@@ -31,6 +31,9 @@ export const TYPE = {
 /** Numerals and tracked capitals grow less with the phone's text size, so that neither breaks across lines. */
 export const mostTextGrowth = (fontSize: number) => (fontSize >= 22 ? 1.3 : fontSize <= 12 ? 1.5 : 2);
 
+/** For text that never scrolls away, which must leave room for a field and the keyboard. */
+export const PINNED_TEXT_GROWTH = 1.3;
+
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, gutter: 20, xl: 24, xxl: 32 };
 export const RADIUS = { control: 12, card: 16, sheet: 24, round: 999 };
 export const TOUCH_TARGET = 48;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { newest, oldestFirst } from '../../../domain/order';
 import { timeOf, type Reading } from '../../../domain/records';
@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { TabHeader } from '../../components/TabHeader';
 import { useSetting, useWords } from '../../hooks/appContext';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../../primitives/Button';
 import { Card } from '../../primitives/Card';
@@ -30,13 +30,16 @@ const RANGES = [
   { name: 'week', hours: 168 },
 ] as const;
 type Range = (typeof RANGES)[number];
-const CHART_HEIGHT = 300;
+/** The chart takes what the rest of the screen leaves. */
+const CHART_HEIGHT = { least: 210, most: 560, restOfScreen: 540 };
 
 export const ChartScreen = forSelectedChild(function Chart({ overview }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
   const unit = useSetting('unit');
   const isNarrow = useIsNarrow();
+  const room = useWindowDimensions().height - CHART_HEIGHT.restOfScreen;
+  const height = Math.min(Math.max(room, CHART_HEIGHT.least), CHART_HEIGHT.most);
   const now = useNow();
   const [chosen, setChosen] = useState<Range>(RANGES[0]);
   const { hours } = chosen;
@@ -47,8 +50,8 @@ export const ChartScreen = forSelectedChild(function Chart({ overview }) {
     const from = now - hours * HOUR;
     const readings = overview.readings.filter(({ takenAt }) => takenAt >= from);
     const doses = overview.doses.filter(({ givenAt }) => givenAt >= from);
-    return { readings, doses, from, to: now, unit, height: CHART_HEIGHT };
-  }, [overview, hours, now, unit]);
+    return { readings, doses, from, to: now, unit, height };
+  }, [overview, hours, now, unit, height]);
   const entries = oldestFirst([...spec.readings, ...spec.doses], timeOf);
   const latest = newest(spec.readings, timeOf);
   const selected = entries.find(({ id }) => id === selectedId) ?? latest ?? entries.at(-1);

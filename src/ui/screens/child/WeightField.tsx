@@ -70,10 +70,11 @@ interface WeightFieldProps {
   value: TypedWeight;
   hint: string;
   error?: string;
+  autoFocus?: boolean;
   onChange(value: TypedWeight): void;
 }
 
-export function WeightField({ value, hint, error, onChange }: WeightFieldProps) {
+export function WeightField({ value, hint, onChange, ...field }: WeightFieldProps) {
   const words = useWords();
   const { t } = words;
   const kg = parseWeight(value.text, value.unit).value;
@@ -81,7 +82,7 @@ export function WeightField({ value, hint, error, onChange }: WeightFieldProps) 
     <TextField
       label={t('weight.label', { unit: t(`units.name.${value.unit}`) })}
       hint={kg ? t('weight.echo', { weight: weightText(words, kg, otherWeightUnit(value.unit)) }) : hint}
-      error={error}
+      {...field}
       inputMode="decimal"
       value={value.text}
       onChangeText={(text) => onChange({ ...value, text })}

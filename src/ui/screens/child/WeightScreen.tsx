@@ -37,6 +37,7 @@ export const WeightScreen = forRouteChild(function Weight({ overview: { child } 
       footer={<Button label={t('weight.save', { name })} onPress={() => form.submit(save)} />}
     >
       <WeightField
+        autoFocus
         value={weight}
         hint={t('weight.intro')}
         error={form.errorOf('weight')}

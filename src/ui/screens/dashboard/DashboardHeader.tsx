@@ -17,7 +17,8 @@ import { Text, type Tone } from '../../primitives/Text';
 import { Touch } from '../../primitives/Touch';
 import { tint } from '../../theme/palette';
 import { usePalette } from '../../theme/theme';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
+import { PINNED_TEXT_GROWTH, RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 
 const BADGE_LOOKS: Record<BadgeKind, [IconName, Tone]> = {
   off: ['phone', 'second'],
@@ -35,9 +36,11 @@ function SyncBadge() {
   const palette = usePalette();
   const navigation = useNavigation();
   const status = useSyncStatus();
+  const isNarrow = useIsNarrow();
   if (!status) return null;
   const [icon, tone] = BADGE_LOOKS[badgeFor(status)];
   const text = badgeText(words, status);
+  const yieldsToName = isNarrow && !status.enabled;
   return (
     <Touch
       testID="sync-badge"
@@ -46,10 +49,17 @@ function SyncBadge() {
       style={styles.badgeTarget}
     >
       <Row gap="xs" style={[styles.badge, { backgroundColor: tint(palette, palette[tone]) }]}>
-        <Icon name={icon} colour={palette[tone]} size={14} />
-        <Text variant="smallStrong" tone={tone} maxFontSizeMultiplier={1.3} style={styles.badgeText}>
-          {text}
-        </Text>
+        <Icon name={icon} colour={palette[tone]} size={yieldsToName ? 18 : 14} />
+        {!yieldsToName && (
+          <Text
+            variant="smallStrong"
+            tone={tone}
+            maxFontSizeMultiplier={PINNED_TEXT_GROWTH}
+            style={styles.badgeText}
+          >
+            {text}
+          </Text>
+        )}
       </Row>
     </Touch>
   );
@@ -81,7 +91,13 @@ export const DashboardHeader = memo(function DashboardHeader({ child }: { child:
 
 const styles = StyleSheet.create({
   switcher: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.m, minHeight: TOUCH_TARGET },
-  badgeTarget: { minHeight: TOUCH_TARGET, maxWidth: '42%', justifyContent: 'center' },
+  badgeTarget: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    maxWidth: '42%',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   badge: { paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs, borderRadius: RADIUS.card },
   badgeText: { fontSize: 12 },
 });

@@ -6,7 +6,6 @@ import { forSelectedChild } from '../../components/childScreens';
 import { Screen } from '../../components/Screen';
 import { WeightPrompt } from '../../components/WeightPrompt';
 import { useWords } from '../../hooks/appContext';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Button } from '../../primitives/Button';
 import { Row } from '../../primitives/Layout';
 import { ScrollArea, useScroller } from '../../primitives/ScrollArea';
@@ -26,20 +25,19 @@ function BannersFirst() {
 export const DashboardScreen = forSelectedChild(function Dashboard({ overview }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
   const { child } = overview;
   const actions = (
     <Row wrap gap="m">
       <Button
         grow
         kind="secondary"
-        icon={isNarrow ? undefined : 'thermometer'}
+        icon="thermometer"
         label={t('reading.log')}
         onPress={() => navigation.navigate('LogTemperature', { childId: child.id })}
       />
       <Button
         grow
-        icon={isNarrow ? undefined : 'pill'}
+        icon="pill"
         label={t('dose.log')}
         onPress={() => navigation.navigate('LogMedicine', { childId: child.id })}
       />

@@ -13,7 +13,7 @@ import { ago } from '../../../i18n/timePhrases';
 import { dotted } from '../../../i18n/words';
 import { SeverityPill } from '../../components/SeverityPill';
 import { useSetting, useWords } from '../../hooks/appContext';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../../primitives/Button';
 import { Card } from '../../primitives/Card';

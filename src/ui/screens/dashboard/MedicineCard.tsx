@@ -14,7 +14,7 @@ import { clockTime, duration, when } from '../../../i18n/timePhrases';
 import type { Words } from '../../../i18n/words';
 import { BlindSpotHint } from '../../components/BlindSpotHint';
 import { useCaregiver, useWords } from '../../hooks/appContext';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { Card } from '../../primitives/Card';
 import type { IconName } from '../../primitives/Icon';
@@ -72,7 +72,9 @@ export function MedicineCard({ overview, medicine }: MedicineCardProps) {
   const now = useNow();
   const { child } = overview;
   const status = statusOf(overview, medicine, words.region, now);
-  const { allowed, lastDose, last24h, caps } = status;
+  const { allowed, lastDose, last24h } = status;
+  // Where a doctor should decide, an empty bar would read as an allowance.
+  const caps = status.restriction && last24h.count === 0 ? null : status.caps;
   const own = palette.medicine[medicine];
   const { icon, colour } = lookOf(status, palette);
   const isHeld = colour !== own;
@@ -83,7 +85,7 @@ export function MedicineCard({ overview, medicine }: MedicineCardProps) {
       testID={`medicine-card-${medicine}`}
       style={[styles.card, (allowed || isHeld) && { borderColor: withOpacity(bright(colour), 0.55) }]}
     >
-      <Row gap="m">
+      <Row gap={isNarrow ? 's' : 'm'}>
         <Ring share={waitedShare(status, now)} colour={colour} icon={icon} solid={allowed} />
         <Stack fill>
           <Row>

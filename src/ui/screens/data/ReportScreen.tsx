@@ -120,6 +120,6 @@ export const ReportScreen = forRouteChild(function Report({ overview }) {
 
 const useStyles = themedStyles((palette) => ({
   facts: { alignItems: 'stretch' },
-  fact: { flexGrow: 1, flexBasis: 150, gap: 0, padding: SPACE.m },
+  fact: { flexGrow: 1, flexBasis: '30%', minWidth: 130, gap: 0, padding: SPACE.m },
   laterRow: { paddingTop: SPACE.s, borderTopWidth: 1, borderColor: palette.border },
 }));

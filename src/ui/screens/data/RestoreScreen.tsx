@@ -69,12 +69,8 @@ function RestorePreview({ backup, questions }: OpenedBackup) {
 
   const confirm = <Button label={t('restore.confirm')} busy={busy} onPress={() => void run(restore)} />;
   return (
-    <StackScreen
-      title={t('restore.title')}
-      subtitle={t('restore.made', { date: format.date(backup.exportedAt) })}
-      footer={confirm}
-    >
-      <Section title={t('restore.holds')}>
+    <StackScreen title={t('restore.title')} footer={confirm}>
+      <Section title={t('restore.made', { date: format.date(backup.exportedAt) })}>
         {contents.map(({ child, readings, doses }) => (
           <ListRow
             key={child.id}

@@ -5,6 +5,7 @@ import { Row, Stack } from '../../primitives/Layout';
 import { ProgressBar } from '../../primitives/ProgressBar';
 import { Text } from '../../primitives/Text';
 import { usePalette } from '../../theme/theme';
+import { blockTone } from './DoseBlock';
 import type { DoseForm } from './useDoseForm';
 
 interface CapBarProps {
@@ -41,7 +42,7 @@ export function CapBars({ form: { status, check, mg } }: { form: DoseForm }) {
   if (!caps || status.restriction) return null;
 
   const { fullestDay } = check;
-  const over = check.level === 'red' ? palette.error : palette.warning;
+  const over = palette[blockTone(check)];
   const isDayOver = check.breaches.some(({ kind }) => kind === 'dayMg' || kind === 'dayCount');
   const doses = t('status.count', { given: fullestDay.count, most: DOSE_LIMITS[medicine].dailyDoses.count });
   return (

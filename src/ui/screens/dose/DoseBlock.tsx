@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { DoseCheck } from '../../../domain/dosing/checkDose';
 import { breachText } from '../../../i18n/limitPhrases';
 import { clockTime } from '../../../i18n/timePhrases';
 import { useCaregiver, useWords } from '../../hooks/appContext';
@@ -8,6 +9,8 @@ import { Section } from '../../primitives/Layout';
 import { Notice } from '../../primitives/Notice';
 import { TextField } from '../../primitives/TextField';
 import type { DoseForm } from './useDoseForm';
+
+export const blockTone = ({ level }: DoseCheck) => (level === 'red' ? 'error' : 'warning');
 
 export function DoseBlock({ form: { child, check, status, values, now } }: { form: DoseForm }) {
   const words = useWords();
@@ -27,7 +30,7 @@ export function DoseBlock({ form: { child, check, status, values, now } }: { for
     sentences.push(t(check.level === 'amber' ? 'block.packsDoseByAge' : 'dose.reduced'));
   return (
     <Notice
-      tone={check.level === 'red' ? 'error' : 'warning'}
+      tone={blockTone(check)}
       title={
         wait ? t('block.waitUntil', { title: heading, time: clockTime(words, wait.until, now) }) : heading
       }

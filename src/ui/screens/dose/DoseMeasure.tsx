@@ -19,6 +19,7 @@ import { Notice } from '../../primitives/Notice';
 import { Stepper } from '../../primitives/Stepper';
 import { Text } from '../../primitives/Text';
 import { CapBars } from './CapBars';
+import { blockTone } from './DoseBlock';
 import { DoseGuidance } from './DoseGuidance';
 import { StrengthSheet } from './StrengthSheet';
 import type { DoseForm } from './useDoseForm';
@@ -34,7 +35,7 @@ function StrengthField({ form }: { form: DoseForm }) {
   const { t } = words;
   const [choosing, setChoosing] = useState(false);
   const { medicine, strength } = form.values;
-  const [lastUsed] = form.bottlesToAskAbout;
+  const [lastUsed, remembered] = form.bottlesToAskAbout;
   return (
     <Field label={t('strength.title')} error={form.errorOf('strength')}>
       {lastUsed && (
@@ -42,7 +43,9 @@ function StrengthField({ form }: { form: DoseForm }) {
           tone="warning"
           icon="bottle"
           title={t('strength.whichTitle')}
-          body={t('strength.whichBody', { strength: strengthText(words, lastUsed) })}
+          body={t(remembered ? 'strength.whichBody' : 'strength.sameBody', {
+            strength: strengthText(words, lastUsed),
+          })}
         >
           <Chips
             label={t('strength.whichTitle')}
@@ -78,8 +81,9 @@ export function DoseMeasure({ form, startFolded }: DoseMeasureProps) {
   const words = useWords();
   const { t, format } = words;
   const [folded, setFolded] = useState(startFolded);
-  const { amount, mg, child } = form;
+  const { amount, mg, child, check } = form;
   const { strength } = form.values;
+  const isOver = !!amount && check.breaches.some((breach) => 'capMg' in breach);
 
   if (folded && strength && amount) {
     return (
@@ -122,9 +126,18 @@ export function DoseMeasure({ form, startFolded }: DoseMeasureProps) {
               onStep={step}
             >
               <FieldError message={form.errorOf('amount')} />
-              <Text variant="small" tone="second" centred>
+              {/* The block itself can be hidden by the keyboard. */}
+              <Text
+                variant={isOver ? 'smallStrong' : 'small'}
+                tone={isOver ? blockTone(check) : 'second'}
+                centred
+              >
                 {amount
-                  ? dotted(mgText(words, mg), mgPerKgText(words, mg, child.weightKg))
+                  ? dotted(
+                      mgText(words, mg),
+                      mgPerKgText(words, mg, child.weightKg),
+                      isOver && t('dose.overLimit'),
+                    )
                   : t('form.typeOrStep')}
               </Text>
             </Stepper>

@@ -17,6 +17,7 @@ import { Chips } from '../../primitives/Chips';
 import { Row } from '../../primitives/Layout';
 import { Hint } from '../../primitives/Notice';
 import { TextField } from '../../primitives/TextField';
+import { PINNED_TEXT_GROWTH } from '../../theme/tokens';
 import { AboutMedicineSheet } from './AboutMedicineSheet';
 import { DoseBlock, OverrideReason } from './DoseBlock';
 import { DoseMeasure } from './DoseMeasure';
@@ -39,7 +40,9 @@ export const LogMedicineScreen = forRouteChild<RootStackParams['LogMedicine']>(f
 
   const footer = (
     <>
-      <Hint icon="people">{t('dose.checkWithOthers')}</Hint>
+      <Hint icon="people" maxFontSizeMultiplier={PINNED_TEXT_GROWTH}>
+        {t('dose.checkWithOthers')}
+      </Hint>
       <SaveDoseButton form={form} />
     </>
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import {
   isSameLabel,
@@ -38,14 +38,18 @@ export function StrengthSheet({ medicine, current, onChoose, onClose }: Strength
   const isLiquid = typed.form === 'liquid';
   const presets = presetsFor(medicine, words.region);
   const { value, problem } = parseStrength(medicine, typed);
+  const questioned = typed.submitted && value;
 
   function choose(strength: Strength) {
     onChoose(strength);
     onClose();
   }
 
-  const submit = () =>
-    value && isUsualStrength(medicine, value) ? choose(value) : change({ submitted: true });
+  function submit() {
+    if (value && isUsualStrength(medicine, value)) return choose(value);
+    if (value) Keyboard.dismiss();
+    change({ submitted: true });
+  }
 
   function problemText() {
     if (problem !== 'implausible') return problem && t(`strength.problem.${problem}`);
@@ -54,8 +58,17 @@ export function StrengthSheet({ medicine, current, onChoose, onClose }: Strength
       : t('strength.problem.solid', SOLID_MG[medicine]);
   }
 
+  // It keeps its place under the question, so that a double tap can't answer it.
+  const footer = (
+    <Button
+      label={t('strength.use')}
+      detail={(value && mgPerMlText(words, value)) ?? undefined}
+      disabled={typed.submitted}
+      onPress={submit}
+    />
+  );
   return (
-    <Sheet title={t('strength.title')} onClose={onClose}>
+    <Sheet title={t('strength.title')} footer={footer} onClose={onClose}>
       <Chips
         label={t('strength.form')}
         options={DOSE_FORMS}
@@ -63,7 +76,7 @@ export function StrengthSheet({ medicine, current, onChoose, onClose }: Strength
         nameOf={(form) => t(`strength.forms.${form}`)}
         onSelect={(form) => change({ form })}
       />
-      {isLiquid && (
+      {isLiquid && !questioned && (
         <Section title={t('strength.presets')}>
           <Chips
             label={t('strength.presets')}
@@ -98,27 +111,20 @@ export function StrengthSheet({ medicine, current, onChoose, onClose }: Strength
         )}
       </Row>
       <FieldError message={typed.submitted ? problemText() : null} />
-      {typed.submitted && value ? (
+      {questioned && (
         <Notice
           tone="warning"
           title={t('strength.unusualTitle')}
           body={t('strength.unusualBody', {
-            strength: strengthText(words, value),
+            strength: strengthText(words, questioned),
             medicine: medicineWord(words, medicine),
           })}
           action={{
-            label: t('strength.unusualConfirm', { strength: strengthText(words, value) }),
-            onPress: () => choose(value),
+            label: t('strength.unusualConfirm', { strength: strengthText(words, questioned) }),
+            onPress: () => choose(questioned),
           }}
         />
-      ) : null}
-      {/* It keeps its place under the question, so that a double tap can't answer it. */}
-      <Button
-        label={t('strength.use')}
-        detail={(value && mgPerMlText(words, value)) ?? undefined}
-        disabled={typed.submitted}
-        onPress={submit}
-      />
+      )}
     </Sheet>
   );
 }

@@ -80,6 +80,7 @@ export function TemperatureDial({
         downLabel={t('reading.lower')}
         upLabel={t('reading.higher')}
         value={text}
+        autoFocus={text === ''}
         onChangeText={onChangeText}
         onStep={step}
       >

@@ -57,7 +57,10 @@ function Rules({ title, rules }: { title: string; rules: CitedRule[] }) {
               {sources.length > 0
                 ? t('limits.cited', {
                     count: sources.length,
-                    numbers: sources.map((id) => SOURCE_IDS.indexOf(id) + 1).join(', '),
+                    numbers: sources
+                      .map((id) => SOURCE_IDS.indexOf(id) + 1)
+                      .sort((a, b) => a - b)
+                      .join(', '),
                   })
                 : t('limits.own')}
             </Text>

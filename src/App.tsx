@@ -1,8 +1,8 @@
 import { QueryClientProvider, useQuery, type QueryClient } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { openServices, type Services } from './data/openServices';
@@ -40,7 +40,6 @@ function Opened() {
 /** The one factory that every entry file calls. `services` works with no screen, as the assistant needs. */
 export function createApp(host: Host) {
   const words = createWords(host.device.locale);
-  const hostWithWords = { ...host, words };
 
   let opening: Promise<Services> | null = null;
   const services = () =>
@@ -84,15 +83,22 @@ export function createApp(host: Host) {
     );
   }
 
+  /** Every screen shares this one subscription to the translations, which is too heavy for each row to hold. */
+  function HostProvider({ children }: { children: ReactNode }) {
+    const { t } = useTranslation();
+    const translated = useMemo(() => ({ ...host, words: { ...words, t } }), [t]);
+    return <HostContext value={translated}>{children}</HostContext>;
+  }
+
   function App() {
     return (
-      <HostContext value={hostWithWords}>
-        <I18nextProvider i18n={words.i18n}>
+      <I18nextProvider i18n={words.i18n}>
+        <HostProvider>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <Gate />
           </SafeAreaProvider>
-        </I18nextProvider>
-      </HostContext>
+        </HostProvider>
+      </I18nextProvider>
     );
   }
 

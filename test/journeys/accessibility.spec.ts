@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-import { clippedText, settled } from '../screens/inPage';
+import { checkLayout } from '../screens/checkLayout';
+import { settled } from '../screens/inPage';
 import { TOURS } from '../screens/tours';
 import { expect, test } from './support/test';
 
@@ -13,7 +14,7 @@ async function audit({ page }, name) {
     nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
   );
   expect.soft(found, `violations on ${name}`).toEqual([]);
-  expect.soft(await page.evaluate(clippedText), `clipped on ${name}`).toEqual([]);
+  await checkLayout(page, name);
 }
 
 for (const colorScheme of ['dark', 'light']) {

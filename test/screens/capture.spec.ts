@@ -1,5 +1,6 @@
-import { expect, test } from '../journeys/support/test';
-import { clippedText, doubleTextSize, settled } from './inPage';
+import { test } from '../journeys/support/test';
+import { checkLayout } from './checkLayout';
+import { doubleTextSize, settled } from './inPage';
 import { TOURS } from './tours';
 
 const VARIANTS = {
@@ -29,7 +30,7 @@ for (const [size, variant] of Object.entries(VARIANTS)) {
         async function capture({ page }, name) {
           await settled(page);
           await page.screenshot({ path: `screens/${size}-${colorScheme}/${name}.png` });
-          expect.soft(await page.evaluate(clippedText), `clipped on ${name}`).toEqual([]);
+          await checkLayout(page, name);
         }
 
         await tour(open, capture, variant);

@@ -11,12 +11,22 @@ interface ChipsProps<Option> {
   selected: Option | null | undefined;
   /** Evens out the lines where the last would otherwise hold one chip. */
   perRow?: number;
+  /** For chips beside a field. On a phone, growing ones would take its whole row. */
+  compact?: boolean;
   nameOf(option: Option): string;
   onSelect(option: Option): void;
 }
 
 /** A choice of one. The chips share a line while they fit, and wrap when they don't. */
-export function Chips<Option>({ label, options, selected, perRow, nameOf, onSelect }: ChipsProps<Option>) {
+export function Chips<Option>({
+  label,
+  options,
+  selected,
+  perRow,
+  compact,
+  nameOf,
+  onSelect,
+}: ChipsProps<Option>) {
   const styles = useStyles();
   // Until one is chosen, greyed chips would look disabled.
   const isAnswered = options.some((option) => option === selected);
@@ -34,6 +44,7 @@ export function Chips<Option>({ label, options, selected, perRow, nameOf, onSele
             onPress={() => onSelect(option)}
             style={[
               styles.chip,
+              !compact && styles.grow,
               checked && styles.checked,
               !!perRow && { minWidth: `${100 / (perRow + 0.5)}%` },
             ]}
@@ -56,7 +67,6 @@ export function Chips<Option>({ label, options, selected, perRow, nameOf, onSele
 const useStyles = themedStyles((palette) => ({
   group: { alignItems: 'stretch' },
   chip: {
-    flexGrow: 1,
     maxWidth: '100%',
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
@@ -68,6 +78,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  grow: { flexGrow: 1 },
   checked: { borderColor: palette.accent, backgroundColor: tint(palette, palette.accent) },
   name: { fontSize: 14 },
 }));

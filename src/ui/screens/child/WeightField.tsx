@@ -88,6 +88,7 @@ export function WeightField({ value, hint, onChange, ...field }: WeightFieldProp
       onChangeText={(text) => onChange({ ...value, text })}
       beside={
         <Chips
+          compact
           label={t('weight.unit')}
           options={WEIGHT_UNITS}
           selected={value.unit}

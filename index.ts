@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import * as Speech from 'expo-speech';
-import { Platform, Share } from 'react-native';
+import { Appearance, Platform, Share } from 'react-native';
 
 import { serveAssistant } from './modules/assistant';
 import { createApp } from './src/App';
@@ -17,6 +17,7 @@ const { App, services } = createApp({
     notifications: phoneNotifications,
     files: phoneFiles,
     launcher: phoneLauncher,
+    setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     speak: (text) => void Speech.stop().then(() => Speech.speak(text, { language: 'en' })),
     shareMessage: (message) => Share.share({ message }),
     openFamilyServer: configuredServer,

@@ -31,6 +31,9 @@ export const output = {
   vibrate: (event) => report(`Vibrated: ${event}`),
   speak: (text) => report(`Spoke: ${text}`),
   shareMessage: async (text) => report(`Shared: ${text}`),
+  setTheme(theme) {
+    document.documentElement.style.colorScheme = theme === 'system' ? '' : theme;
+  },
 } satisfies Partial<Device>;
 
 export const notifications: Notifications = {
@@ -38,6 +41,8 @@ export const notifications: Notifications = {
   askPermission: async () => report('Asked to allow notifications'),
   openSettings: async () => report('Opened the phone’s settings'),
   replaceAll: async (reminders) => usePhone.setState({ reminders }),
+  // The preview has no lock screen.
+  dismissAllBut: async () => {},
 };
 
 const launches = createSignal<LaunchTarget>();

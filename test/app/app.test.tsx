@@ -71,7 +71,9 @@ test('from the first launch to a countdown, through the native pickers', async (
   await tap('Keep offline');
 
   await tap('Save child');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter the birth date.');
+  const announce =
+    AccessibilityInfo[isAndroid ? 'announceForAccessibility' : 'announceForAccessibilityWithOptions'];
+  expect(announce).toHaveBeenCalledWith('Enter the birth date.', ...(isAndroid ? [] : [{ queue: true }]));
   await type('Name', 'Ada');
   await tap('Birth date: Choose a date');
   expect(await pick(at('12:00', -800))).toEqual(['date']);
@@ -94,7 +96,7 @@ test('from the first launch to a countdown, through the native pickers', async (
 });
 
 test('every tab and settings screen renders', async () => {
-  await launch({ sample: true });
+  const { device } = await launch({ sample: true });
   await cardShows('paracetamol', '2 h 15 min');
   await tap(/Switch child$/);
   await tap(/^Ben,/);
@@ -107,6 +109,9 @@ test('every tab and settings screen renders', async () => {
     await act(async () => fireEvent.press(screen.getByText(tab)));
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
+  await tap('Dark');
+  await tap('Auto');
+  expect(device.setTheme.mock.calls).toEqual([['dark'], ['system']]);
   const voicePhrase = isAndroid ? 'Log the same dose' : '“Log paracetamol in Feverlight”';
   for (const [row, text] of [
     [/^Ada,/, 'Limits at this weight'],

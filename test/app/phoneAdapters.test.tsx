@@ -22,6 +22,8 @@ jest.mock('expo-notifications', () => ({
   getNotificationChannelAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
+  getPresentedNotificationsAsync: async () =>
+    ['true', 'stale'].map((identifier) => ({ request: { identifier } })),
   dismissNotificationAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
 }));
@@ -71,9 +73,13 @@ test('the channel is made before permission is asked, and a new reminder replace
   ]);
   const { cancelAllScheduledNotificationsAsync: cancel, scheduleNotificationAsync: schedule } = Notifications;
   expect(calledAt(cancel)).toBeLessThan(calledAt(schedule));
-  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('ada:ibuprofen');
   expect(schedule.mock.lastCall[0]).toMatchObject({
     content: { data: { childId: 'ada' } },
     trigger: { date: 5000, channelId: Notifications.setNotificationChannelAsync.mock.lastCall[0] },
   });
+});
+
+test('only the delivered reminders that are no longer true are dismissed', async () => {
+  await phoneNotifications.dismissAllBut(['true']);
+  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['stale']]);
 });

@@ -233,3 +233,11 @@ describe('the Android project', () => {
     }
   });
 });
+
+test('Android forgets a shortcut that it replays, before any library reads it', () => {
+  const activity = project.text('android/app/src/main/java/app/feverlight/MainActivity.kt');
+  expect(captures(activity, /(LAUNCHED_FROM_HISTORY|super\.onCreate)/g)).toEqual([
+    'LAUNCHED_FROM_HISTORY',
+    'super.onCreate',
+  ]);
+});

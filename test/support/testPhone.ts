@@ -27,6 +27,7 @@ export async function testDevice({
     sqlite,
     now,
     reminders: [],
+    onLockScreen: [],
     notificationsAllowed: true,
     failOn: null,
     active: createSignal(),
@@ -52,6 +53,7 @@ export async function testDevice({
     onActiveChange: world.active.subscribe,
     onOnlineChange: world.online.subscribe,
     vibrate: jest.fn(),
+    setTheme: jest.fn(),
     speak: jest.fn(),
     files: { clear: jest.fn(), share: jest.fn() },
     launcher: { offerQuickActions: jest.fn(), onLaunch: world.launches.subscribe },
@@ -59,6 +61,8 @@ export async function testDevice({
       isPermitted: async () => world.notificationsAllowed,
       askPermission: async () => {},
       replaceAll: async (reminders) => void (world.reminders = reminders),
+      dismissAllBut: async (ids) =>
+        void (world.onLockScreen = world.onLockScreen.filter(({ id }) => ids.includes(id))),
     },
   };
   return { device, world };

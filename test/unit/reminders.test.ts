@@ -1,4 +1,4 @@
-import { markToAvoid } from '../../src/data/services/children';
+import { deleteChild, markToAvoid } from '../../src/data/services/children';
 import { deleteEntry } from '../../src/data/services/entries';
 import { at, liquid } from '../support/builders';
 import { testPhone } from '../support/testPhone';
@@ -49,6 +49,22 @@ test('stop for a medicine to avoid', async () => {
   await phone.reminders.setEnabled(true);
   await phone.run(markToAvoid, ada, 'paracetamol', 'Allergy');
   expect(await scheduled()).toEqual([]);
+});
+
+test.each([
+  ['another dose', () => phone.dose(ada)],
+  ['an overdose', () => phone.dose(ada, { amount: 40 })],
+  ['a mark to avoid', () => phone.run(markToAvoid, ada, 'paracetamol', 'Allergy')],
+  ['deleting the child', () => phone.run(deleteChild, ada)],
+  ['erasing the phone', () => phone.family.erasePhone()],
+])('stay on the lock screen while they are true, and go after %s', async (_, change) => {
+  await phone.reminders.setEnabled(true);
+  Object.assign(phone.world, { onLockScreen: await scheduled(), now: at('14:00') });
+  await phone.reminders.rebuild();
+  expect(phone.world.onLockScreen).toHaveLength(1);
+  await change();
+  await scheduled();
+  expect(phone.world.onLockScreen).toEqual([]);
 });
 
 test('report a denied permission, and resume on return once it is given', async () => {

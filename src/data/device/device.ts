@@ -23,6 +23,8 @@ export interface Notifications {
   askPermission(channelName: string): Promise<void>;
   openSettings(): Promise<void>;
   replaceAll(reminders: Reminder[]): Promise<void>;
+  /** Takes every delivered reminder off the lock screen, but those with these ids. */
+  dismissAllBut(ids: string[]): Promise<void>;
 }
 
 export interface TextFile {
@@ -67,6 +69,8 @@ export interface Device {
   onActiveChange(listener: (active: boolean) => void): Unsubscribe;
   onOnlineChange(listener: (online: boolean) => void): Unsubscribe;
   vibrate(event: 'saved' | 'blocked'): void;
+  /** For what the phone draws itself, such as its date pickers and navigation bar. */
+  setTheme(theme: 'system' | 'dark' | 'light'): void;
   speak(text: string): void;
   shareMessage(text: string): Promise<unknown>;
   notifications: Notifications;

@@ -33,13 +33,17 @@ export const phoneNotifications: Notifications = {
   async replaceAll(reminders) {
     await Expo.cancelAllScheduledNotificationsAsync();
     for (const { id, at, childId, title, body } of reminders) {
-      // The last reminder may still be on the lock screen, saying that a dose can be given.
-      await Expo.dismissNotificationAsync(id);
       await Expo.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, data: { childId } },
         trigger: { type: Expo.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
       });
+    }
+  },
+
+  async dismissAllBut(ids) {
+    for (const { request } of await Expo.getPresentedNotificationsAsync()) {
+      if (!ids.includes(request.identifier)) await Expo.dismissNotificationAsync(request.identifier);
     }
   },
 };

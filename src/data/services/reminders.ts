@@ -14,17 +14,22 @@ export function createReminders(store: Store, words: Words) {
   /** Why reminders that were asked for will not come. */
   const health = createStore<{ problem: 'denied' | 'failed' | null }>(() => ({ problem: null }));
 
-  async function plan(): Promise<Reminder[]> {
+  async function plan() {
     const overviews = await store.read(async (db) => loadOverviews(db, await loadProfiles(db), now()));
-    return overviews.flatMap((overview) =>
-      MEDICINES.flatMap((medicine) => {
+    const upcoming: Reminder[] = [];
+    const stillTrue: string[] = [];
+    for (const overview of overviews) {
+      for (const medicine of MEDICINES) {
         const { child } = overview;
+        const id = `${child.id}:${medicine}`;
         const { wait, restriction } = statusOf(overview, medicine, words.region, now());
-        if (!wait || restriction) return [];
-        const text = reminderText(words, child, medicine);
-        return { id: `${child.id}:${medicine}`, childId: child.id, at: wait.until, ...text };
-      }),
-    );
+        if (restriction) continue;
+        if (wait)
+          upcoming.push({ id, childId: child.id, at: wait.until, ...reminderText(words, child, medicine) });
+        else stillTrue.push(id);
+      }
+    }
+    return { upcoming, stillTrue };
   }
 
   /** The one place that schedules: it replaces every reminder with what the records now say. */
@@ -32,7 +37,9 @@ export function createReminders(store: Store, words: Words) {
     const wanted = store.settings.getState().remindersEnabled;
     try {
       const permitted = wanted && (await notifications.isPermitted());
-      await notifications.replaceAll(permitted ? await plan() : []);
+      const { upcoming = [], stillTrue = [] } = permitted ? await plan() : {};
+      await notifications.replaceAll(upcoming);
+      await notifications.dismissAllBut(stillTrue);
       health.setState({ problem: wanted && !permitted ? 'denied' : null });
     } catch {
       health.setState({ problem: wanted ? 'failed' : null });

@@ -50,7 +50,7 @@ export function Stepper({
   // Android selects again when the field widens, and a typed 7.5 would become 5.
   const [valueAtFocus, setValueAtFocus] = useState<string | null>(null);
   const [stepped, setStepped] = useState(false);
-  useAnnouncement(stepped ? `${value} ${unit}` : null);
+  useAnnouncement(stepped ? `${value} ${unit}` : null, { interrupt: true });
 
   const fontSize = useIsNarrow() ? 34 : TYPE.hero.fontSize;
   const growth = mostTextGrowth(fontSize);

@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import { recordWeight } from '../../../data/services/children';
 import { parseWeight } from '../../../domain/children/weight';
 import { weightText } from '../../../i18n/childPhrases';
@@ -37,7 +39,8 @@ export const WeightScreen = forRouteChild(function Weight({ overview: { child } 
       footer={<Button label={t('weight.save', { name })} onPress={() => form.submit(save)} />}
     >
       <WeightField
-        autoFocus
+        // Android says nothing of a keyboard that stays open from the last screen, so Save would lie under it.
+        autoFocus={!Keyboard.isVisible()}
         value={weight}
         hint={t('weight.intro')}
         error={form.errorOf('weight')}

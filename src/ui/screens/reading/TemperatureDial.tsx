@@ -20,6 +20,7 @@ import { FieldError } from '../../primitives/Field';
 import { Row } from '../../primitives/Layout';
 import { Stepper } from '../../primitives/Stepper';
 import { Text } from '../../primitives/Text';
+import { useAnnouncement } from '../../primitives/useAnnouncement';
 import { usePalette } from '../../theme/theme';
 import { RADIUS, SPACE } from '../../theme/tokens';
 
@@ -60,6 +61,7 @@ export function TemperatureDial({
   const { t, format } = words;
   const palette = usePalette();
   const severity = temperature && severityOf(temperature.valueC);
+  useAnnouncement(severity && t(`severity.${severity}`));
   const fitsOtherUnit = parseTemperature(text, unit).problem === 'otherUnit';
 
   function step(direction: 1 | -1) {
@@ -104,7 +106,7 @@ export function TemperatureDial({
             onPress={() => onSwitchUnit(otherUnit(unit))}
           />
         ) : (
-          <View aria-live="polite" style={styles.verdict}>
+          <View role="status" style={styles.verdict}>
             {severity ? (
               <SeverityPill severity={severity} />
             ) : (

@@ -51,12 +51,15 @@ service cloud.firestore {
     }
 
     function isProfileEntry(record) {
-      return hasNoOtherFields(record, ['childId', 'kind', 'recordedAt', 'weightKg', 'medicine', 'reason'])
+      return hasNoOtherFields(record, [
+          'childId', 'kind', 'recordedAt', 'weightKg', 'medicine', 'reason', 'excessMgPerKg'
+        ])
         && record.kind in ['weight', 'avoid', 'avoidLifted', 'adviceTaken']
         && isInstant(record.recordedAt)
         && (record.weightKg == null || (record.weightKg >= 1 && record.weightKg <= 150))
         && (record.medicine == null || isMedicine(record.medicine))
-        && isOptionalText(record.reason, 200);
+        && isOptionalText(record.reason, 200)
+        && isOptionalAmount(record.excessMgPerKg);
     }
 
     function hasNoteAndCaregiver(record) {

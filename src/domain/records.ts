@@ -58,6 +58,8 @@ export interface ProfileEntry extends StoredRecord {
   medicine: Medicine | null;
   /** For `avoid` only. */
   reason: string | null;
+  /** For `adviceTaken` only: how large an excess of paracetamol the advice was about. */
+  excessMgPerKg: number | null;
 }
 
 interface LoggedRecord extends StoredRecord {

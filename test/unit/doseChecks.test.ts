@@ -63,8 +63,17 @@ describe('75 mg/kg of paracetamol in 24 hours', () => {
     expect(doseStatus(aSituation({ doses, now: at('08:00', 7) })).allowed).toBe(true);
   });
 
+  const advised = aChild({ adviceTaken: { recordedAt: at('09:00'), excessMgPerKg: 75 } });
+
+  test('returns when an earlier dose syncs late, or the weight is corrected downwards', () => {
+    const loggedOffline = aDose({ givenAt: at('05:00'), updatedAt: at('05:00') });
+    expect(paracetamolExcess(advised, [...doses, loggedOffline], at('10:00'))).toMatchObject({ mgPerKg: 87 });
+    expect(paracetamolExcess({ ...advised, weightKg: 5 }, doses, at('10:00'))).toMatchObject({
+      mgPerKg: 150,
+    });
+  });
+
   test('ends with advice, and returns for a dose that the advice did not know of', () => {
-    const advised = aChild({ adviceTakenAt: at('09:00') });
     expect(paracetamolExcess(advised, doses, at('10:00'))).toBeNull();
     const backdated = aDose({ givenAt: at('05:00'), updatedAt: at('09:30') });
     expect(paracetamolExcess(advised, [...doses, backdated], at('10:00'))).toMatchObject({ mg: 870 });

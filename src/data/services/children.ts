@@ -1,5 +1,6 @@
 import { nextColour } from '../../domain/children/colour';
 import type { Identity } from '../../domain/children/merges';
+import type { ParacetamolExcess } from '../../domain/dosing/restriction';
 import { canChange, canMerge } from '../../domain/family/family';
 import type { Instant, Medicine, ProfileEntry } from '../../domain/records';
 import { loadProfiles } from '../store/childQueries';
@@ -7,11 +8,13 @@ import { selectRecords } from '../store/rows';
 import type { Transaction } from '../store/Transaction';
 import { requireChild, requireOwnership, WriteRefused } from './refusals';
 
-type Fact = Pick<ProfileEntry, 'kind'> & Partial<Pick<ProfileEntry, 'weightKg' | 'medicine' | 'reason'>>;
+const NO_DETAILS = { weightKg: null, medicine: null, reason: null, excessMgPerKg: null };
+
+type Fact = Pick<ProfileEntry, 'kind'> & Partial<Pick<ProfileEntry, keyof typeof NO_DETAILS>>;
 
 async function addProfileEntry(tx: Transaction, childId: string, fact: Fact, notBefore: Instant = 0) {
   const child = await requireChild(tx, childId);
-  const entry = { ...tx.stamp(), childId: child.id, weightKg: null, medicine: null, reason: null, ...fact };
+  const entry = { ...tx.stamp(), childId: child.id, ...NO_DETAILS, ...fact };
   const isReplaced = (other: ProfileEntry) =>
     child.ids.includes(other.childId) &&
     !other.deleted &&
@@ -31,8 +34,8 @@ export const markToAvoid = (tx: Transaction, childId: string, medicine: Medicine
 export const liftAvoidMark = (tx: Transaction, childId: string, medicine: Medicine) =>
   addProfileEntry(tx, childId, { kind: 'avoidLifted', medicine });
 
-export const recordAdviceTaken = (tx: Transaction, childId: string, excessKnownSince: Instant) =>
-  addProfileEntry(tx, childId, { kind: 'adviceTaken' }, excessKnownSince);
+export const recordAdviceTaken = (tx: Transaction, childId: string, excess: ParacetamolExcess) =>
+  addProfileEntry(tx, childId, { kind: 'adviceTaken', excessMgPerKg: excess.mgPerKg }, excess.knownSince);
 
 export async function addChild(
   tx: Transaction,

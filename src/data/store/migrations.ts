@@ -15,7 +15,7 @@ const MIGRATIONS = [
 
    CREATE TABLE profile_entries (${STORED},
      child_id TEXT NOT NULL, kind TEXT NOT NULL, recorded_at INTEGER NOT NULL,
-     weight_kg REAL, medicine TEXT, reason TEXT) WITHOUT ROWID;
+     weight_kg REAL, medicine TEXT, reason TEXT, excess_mg_per_kg REAL) WITHOUT ROWID;
 
    CREATE TABLE readings (${STORED},
      child_id TEXT NOT NULL, note TEXT, logged_by TEXT,

@@ -54,6 +54,7 @@ export const profileEntries = sqliteTable('profile_entries', {
   weightKg: real('weight_kg'),
   medicine: text('medicine', { enum: MEDICINES }),
   reason: text('reason'),
+  excessMgPerKg: real('excess_mg_per_kg'),
 });
 
 export const readings = sqliteTable('readings', {

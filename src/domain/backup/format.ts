@@ -110,6 +110,7 @@ const profileEntry = v.pipe(
     weightKg,
     medicine: orNull(medicine),
     reason: orNull(text(MAX_LENGTH.reason)),
+    excessMgPerKg: quantity,
   }),
   reconcile((entry) => {
     if ((entry.kind === 'weight') !== (entry.weightKg !== null)) return 'weightKg';

@@ -57,6 +57,7 @@ function toBackup(file: FileContents): Backup {
       weightKg,
       medicine: null,
       reason: null,
+      excessMgPerKg: null,
     }));
   return {
     exportedAt: file.exportedAt,

@@ -1,5 +1,5 @@
 import { newest, oldestFirst } from '../order';
-import { MEDICINES, type Child, type Instant, type Medicine, type ProfileEntry } from '../records';
+import { MEDICINES, type Child, type Medicine, type ProfileEntry } from '../records';
 import { resolveMerges } from './merges';
 
 type Weighing = ProfileEntry & { weightKg: number };
@@ -15,7 +15,7 @@ export interface ChildProfile extends Child {
   weightKg: number | null;
   /** Each medicine to avoid, with the reason. */
   avoid: Partial<Record<Medicine, string>>;
-  adviceTakenAt: Instant | null;
+  adviceTaken: Pick<ProfileEntry, 'recordedAt' | 'excessMgPerKg'> | null;
 }
 
 const recordedAt = (entry: ProfileEntry) => entry.recordedAt;
@@ -44,7 +44,7 @@ export function buildProfiles(children: Child[], allEntries: ProfileEntry[]): Ch
       weighings,
       weightKg: weighings[0]?.weightKg ?? null,
       avoid: medicinesToAvoid(entries),
-      adviceTakenAt: newest(advice, recordedAt)?.recordedAt ?? null,
+      adviceTaken: newest(advice, recordedAt),
     };
   });
   return oldestFirst(profiles, (profile) => profile.createdAt);

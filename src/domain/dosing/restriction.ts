@@ -9,6 +9,8 @@ import { dosesOf, windowEndingAt, type DosedChild, type Situation } from './situ
 export interface ParacetamolExcess {
   /** The most that was given in any 24 hours. */
   mg: number;
+  /** Rounded up. A dose that syncs late, or a corrected weight, can raise it after advice was taken. */
+  mgPerKg: number;
   /** Advice settles the excess only if it was taken at or after this. */
   knownSince: Instant;
 }
@@ -19,9 +21,9 @@ export function paracetamolExcess(
   now: Instant,
 ): ParacetamolExcess | null {
   const { mgPerKg, lastsDays } = ADVICE_LIMITS.paracetamolExcess;
-  const threshold = forWeight(mgPerKg, weightToCheckAgainst(child, now));
+  const weightKg = weightToCheckAgainst(child, now);
   const given = dosesOf('paracetamol', doses);
-  const unsettled = given
+  const days = given
     .filter((dose) => now - dose.givenAt < lastsDays * DAY)
     .map((dose) => windowEndingAt(dose.givenAt, given))
     .map((day) => ({
@@ -29,12 +31,19 @@ export function paracetamolExcess(
       // A dose that was backdated after the call is news that the advice did not cover.
       knownSince: day.reduce((latest, dose) => Math.max(latest, dose.givenAt, dose.updatedAt), 0),
     }))
-    .filter(({ total, knownSince }) => total >= threshold && knownSince > (child.adviceTakenAt ?? 0));
-  if (unsettled.length === 0) return null;
-  return {
-    mg: toMg(Math.max(...unsettled.map(({ total }) => total))),
-    knownSince: Math.max(...unsettled.map(({ knownSince }) => knownSince)),
+    .filter(({ total }) => total >= forWeight(mgPerKg, weightKg));
+  if (days.length === 0) return null;
+
+  const most = Math.max(...days.map(({ total }) => total));
+  const excess = {
+    mg: toMg(most),
+    mgPerKg: Math.ceil(most / forWeight(1, weightKg)),
+    knownSince: Math.max(...days.map(({ knownSince }) => knownSince)),
   };
+  const advice = child.adviceTaken;
+  const isSettled =
+    advice && advice.recordedAt >= excess.knownSince && (advice.excessMgPerKg ?? 0) >= excess.mgPerKg;
+  return isSettled ? null : excess;
 }
 
 /** A reason not to give the medicine that no amount of waiting removes. */

@@ -3,7 +3,7 @@ import type { Region } from '../limits';
 import type { Dose, Instant, Medicine } from '../records';
 import { hoursAfter } from '../time';
 
-export type DosedChild = Pick<ChildProfile, 'birthDate' | 'weightKg' | 'avoid' | 'adviceTakenAt'>;
+export type DosedChild = Pick<ChildProfile, 'birthDate' | 'weightKg' | 'avoid' | 'adviceTaken'>;
 
 /** All that the dose rules know. */
 export interface Situation {

@@ -13,6 +13,7 @@ const CONTENT = {
     weightKg: 12.5,
     medicine: null,
     reason: null,
+    excessMgPerKg: null,
   },
   readings: { ...logged, valueC: 38.3, typedValue: 101, typedUnit: 'F', method: 'ear', takenAt: UPDATED_AT },
   doses: {

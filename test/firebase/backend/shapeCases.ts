@@ -59,6 +59,7 @@ const CONTENT = {
     weightKg: optional(between(1, 150)),
     medicine: optional(oneOf(MEDICINES)),
     reason: optional(text(MAX_LENGTH.reason)),
+    excessMgPerKg: optional(amount),
   },
   readings: {
     ...LOGGED,

@@ -24,7 +24,7 @@ function ExcessBanner({ overview: { child, doses } }: ChildScreenProps) {
   const settle = async () => {
     const question = { title: t('excess.question'), body: t('excess.consequence'), icon: 'doctor' } as const;
     if (await confirm(question, t('excess.confirm')))
-      await write((tx) => recordAdviceTaken(tx, child.id, excess.knownSince));
+      await write((tx) => recordAdviceTaken(tx, child.id, excess));
   };
   return (
     <Notice

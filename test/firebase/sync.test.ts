@@ -4,6 +4,7 @@ import { purgeDeleted } from '../../src/data/services/housekeeping';
 import { shareChild } from '../../src/data/services/sharing';
 import { findDoubleDoses } from '../../src/domain/dosing/doubleDose';
 import { badgeFor, blindSpot } from '../../src/domain/family/syncStatus';
+import { HOUR } from '../../src/domain/time';
 import { settleAll, SyncedPhone } from './SyncedPhone';
 
 let phones, mum, dad, ada;
@@ -207,6 +208,75 @@ test('a child who was deleted while a phone was away stays there, and her doses 
   await dad.app.run(mergeChildren, ada, addedAgain);
   await settleAll(phones);
   for (const { app } of phones) expect((await app.status(addedAgain)).last24h.count).toBe(1);
+});
+
+test.each(['before', 'after'])(
+  'a copy of the family’s child that is deleted %s joining gives way to theirs, and sends nothing',
+  async (when) => {
+    const gran = await anotherPhone();
+    const { family } = mum.app.store.settings.getState();
+    await gran.app.restore((await mum.app.export()).replace(family.id, 'an-earlier-family'));
+    await gran.app.reading(ada, 39);
+    const { dose } = await mum.app.dose(ada);
+    await mum.settle();
+    if (when === 'before') await gran.app.run(deleteChild, ada);
+    await gran.join(mum);
+    await gran.settle();
+    if (when === 'after') {
+      const { pulledUntil } = gran.app.store.settings.getState();
+      await gran.app.store.changeSettings({ pulledUntil: { ...pulledUntil, children: Date.now() + HOUR } });
+      await gran.app.run(deleteChild, ada);
+    }
+    await settleAll(phones);
+    for (const { app } of phones)
+      expect(await app.overview(ada)).toMatchObject({
+        child: { weightKg: 25 },
+        doses: [{ id: dose.id }],
+        readings: [],
+      });
+    expect(gran.app.store.settings.getState().alsoInFamily).toEqual([]);
+  },
+);
+
+test('a dose that was not sent yet outlives the deletion of its profile', async () => {
+  dad.setOffline(true);
+  await dad.app.dose(ada);
+  const kept = await mum.app.addChild();
+  await mum.app.run(shareChild, kept);
+  await mum.app.run(deleteChild, ada);
+  await mum.settle();
+  dad.setOffline(false);
+  await settleAll(phones);
+  expect(await dosesOn(dad)).toHaveLength(1);
+  await dad.app.run(mergeChildren, ada, kept);
+  await settleAll(phones);
+  expect((await mum.app.status(kept)).allowed).toBe(false);
+});
+
+test('a child whom both parents bring back is one child again', async () => {
+  await mum.app.dose(ada, { time: { minutesAgo: 300 } });
+  await settleAll(phones);
+  const backup = await mum.app.export();
+  await mum.app.run(deleteChild, ada);
+  await settleAll(phones);
+  await dad.app.restore(backup);
+  await dad.app.dose(ada);
+  await mum.app.restore(backup);
+  await settleAll(phones);
+  await dad.app.run(shareChild, ada);
+  await settleAll(phones);
+  for (const { app } of phones)
+    expect(await app.overviews()).toMatchObject([{ child: { id: ada }, doses: [{}, {}] }]);
+});
+
+test('a new family gets nothing of the last one through a merged profile', async () => {
+  await dad.app.family.leave();
+  await dad.app.run(mergeChildren, ada, await dad.app.addChild());
+  await dad.createFamily();
+  const friend = await anotherPhone();
+  await friend.join(dad);
+  await settleAll(phones);
+  expect(await friend.app.overviews()).toEqual([]);
 });
 
 test('a child who is brought back is whole on the phone of someone who joined meanwhile', async () => {

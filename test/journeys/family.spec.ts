@@ -191,6 +191,21 @@ test('a backup is restored on a new phone, which rejoins with no dose lost or do
   }
 });
 
+test('a phone that had the child from an export is told that its doses stay with it, until it shares them', async ({
+  newPhone,
+}) => {
+  const [mum, dad] = await Promise.all([newPhone({ now: null }), newPhone({ now: null })]);
+  await mum.start(THREE_YEAR_OLD);
+  await dad.startFrom(await mum.exportBackup());
+  await dad.logDose();
+  await dad.joinFamily(await mum.createFamily('Mum'), 'Dad');
+  await expect(dad.alert('The family can’t see your doses for Ada')).toBeVisible();
+  await expect(dad.button('Keep on this phone')).toHaveCount(0);
+  await dad.tap('Share my records too');
+  await expect(mum.card('paracetamol')).toContainText('by Dad');
+  await expect(dad.alert(/./)).toHaveCount(0);
+});
+
 test('closing the page in the middle of a sync loses and doubles nothing', async ({ newPhone }) => {
   const { mum, dad } = await twoCaregivers(newPhone, { prepare: withFaults });
   await stallStatements(dad, 'INTO "doses"');

@@ -30,9 +30,10 @@ async function withNewIds(tx: Transaction, child: Child): Promise<Child> {
 }
 
 export async function shareProfile(tx: Transaction, child: Child): Promise<void> {
-  const { family } = tx.settings;
+  const { family, alsoInFamily } = tx.settings;
   if (!family || child.familyId === family.id) return;
-  const shareable = child.familyId === DELETED_FROM_FAMILY ? await withNewIds(tx, child) : child;
+  const isMarkerOnServer = child.familyId === DELETED_FROM_FAMILY && !alsoInFamily.includes(child.id);
+  const shareable = isMarkerOnServer ? await withNewIds(tx, child) : child;
   await tx.edit('children', shareable, { familyId: family.id });
 }
 

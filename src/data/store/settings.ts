@@ -28,6 +28,8 @@ export interface Settings extends Caregiver {
   family: Family | null;
   /** Children that the caregiver chose not to share with this family. */
   keptLocalIds: string[];
+  /** Profiles that this phone doesn't share though the family has them, from a backup or an earlier family. */
+  alsoInFamily: string[];
   /** On the server's clock. This phone holds all that was synced before it. */
   pulledUntil: Record<RecordKind, Instant>;
   lastSyncedAt: Instant | null;
@@ -36,6 +38,7 @@ export interface Settings extends Caregiver {
 export const NO_FAMILY = {
   family: null,
   keptLocalIds: [],
+  alsoInFamily: [],
   pulledUntil: { children: 0, profileEntries: 0, doses: 0, readings: 0 },
   lastSyncedAt: null,
 } satisfies Partial<Settings>;

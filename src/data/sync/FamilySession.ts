@@ -44,11 +44,13 @@ export class FamilySession {
    */
   async catchUp(): Promise<void> {
     const { server, familyId } = this.link;
-    const { pulledUntil } = this.store.settings.getState();
+    const { pulledUntil, alsoInFamily } = this.store.settings.getState();
+    // The family's version of such a profile was not stored, and is needed once this phone's is deleted.
+    const cursors = alsoInFamily.length > 0 ? { ...pulledUntil, children: 0 } : pulledUntil;
     const startedAt = this.store.device.now();
     const pull = async (kind: RecordKind) => ({
       kind,
-      ...(await server.pull(familyId, kind, Math.max(0, pulledUntil[kind] - PULL_OVERLAP))),
+      ...(await server.pull(familyId, kind, Math.max(0, cursors[kind] - PULL_OVERLAP))),
     });
     const pulled = await this.unlessStopped(Promise.all(RECORD_KINDS.map(pull)));
     await this.write(async (tx) => {

@@ -1,9 +1,9 @@
 import { isSameDose } from '../../domain/dosing/checkDose';
-import { DELETED_FROM_FAMILY } from '../../domain/family/family';
 import type { RecordKind, RecordTypes } from '../../domain/records';
 import { selectByIds } from '../store/rows';
 import type { Transaction } from '../store/Transaction';
 import type { FamilyLink, SharedDocument } from './FamilyServer';
+import { settleSharing } from './incomingChildren';
 
 type LocalRecord = RecordTypes[RecordKind];
 
@@ -16,22 +16,12 @@ function correctionOf(theirs: SharedDocument, ours: LocalRecord): LocalRecord[] 
   return [{ ...ours, id: `${ours.id.slice(0, 48)}-${ours.updatedAt}`, syncState: 'pending' }];
 }
 
-function rowsToStore(
-  theirs: SharedDocument,
-  ours: LocalRecord | undefined,
-  { uid, familyId }: FamilyLink,
-): LocalRecord[] {
+function rowsToStore(theirs: SharedDocument, ours: LocalRecord | undefined, uid: string): LocalRecord[] {
   if (!ours) return theirs.deleted ? [] : [{ ...theirs, syncState: 'synced' }];
   // A marker hides a row and keeps its contents.
   const serverCopy: LocalRecord = { ...ours, ...theirs, syncState: 'synced' };
-  const isChild = 'familyId' in ours;
-  // Even where the family has the same profile, this phone's records of it are shared only on request.
-  if (isChild && ours.familyId !== familyId) return [];
   if (ours.syncState === 'synced') return theirs.updatedAt > ours.updatedAt ? [serverCopy] : [];
   if (theirs.createdBy === uid && ours.updatedAt > theirs.updatedAt) return [];
-  // Deleted while this phone was out of the family, or restored since: it may hold doses that still count.
-  if (isChild && theirs.deleted && !ours.deleted)
-    return [{ ...ours, familyId: DELETED_FROM_FAMILY, syncState: 'pending' }];
   return [serverCopy, ...correctionOf(theirs, ours)];
 }
 
@@ -44,11 +34,14 @@ export async function applyIncoming(
   if (documents.length === 0) return;
   const ids = documents.map(({ id }) => id);
   const local = new Map((await selectByIds(tx.db, kind, ids)).map((record) => [record.id, record]));
-  const rows = documents.flatMap((theirs) => rowsToStore(theirs, local.get(theirs.id), link));
-  await tx.put(kind, rows);
-
-  for (const { id, deleted, updatedAt } of kind === 'children' ? documents : []) {
-    if (deleted && !local.has(id))
-      await tx.changeSettings({ unseenDeletions: { ...tx.settings.unseenDeletions, [id]: updatedAt } });
+  const rows: LocalRecord[] = [];
+  for (const theirs of documents) {
+    const ours = local.get(theirs.id);
+    const settled =
+      kind === 'children'
+        ? await settleSharing(tx, link, theirs, ours && 'familyId' in ours ? ours : null)
+        : null;
+    rows.push(...(settled ?? rowsToStore(theirs, ours, link.uid)));
   }
+  await tx.put(kind, rows);
 }

@@ -19,7 +19,9 @@ export function createMembership(store: Store, sync: SyncEngine) {
       await tx.changeSettings({ ...NO_FAMILY, family, caregiverName });
       await markAllPending(tx);
       // A child who came from another family is never passed on without a question.
-      const own = (await loadProfiles(tx.db)).filter((child) => child.familyId === null);
+      const own = (await loadProfiles(tx.db)).filter((child) =>
+        [child, ...child.duplicates].every(({ familyId }) => familyId === null),
+      );
       if (shareOwnChildren) for (const child of own) await shareChild(tx, child.id);
     });
     sync.endSession();

@@ -87,6 +87,10 @@ export const family = {
     sharingMissing: 'Choose whether the family sees this child.',
     questionTitle: 'Is {{name}} part of this family?',
     questionBody: 'Nothing about {{name}} is shared until you choose.',
+    oneWayTitle: 'The family can’t see your doses for {{name}}',
+    oneWayBody:
+      '{{name}} is in this family already, and their doses reach you. Sharing sends them all that this phone holds for {{name}}.',
+    oneWayShare: 'Share my records too',
     inFamily: '{{age}}, in the family',
     add: 'Add to the family',
     keep: 'Keep on this phone',

@@ -11,12 +11,35 @@ import { useTask } from '../../hooks/useTask';
 import { Button } from '../../primitives/Button';
 import { Notice } from '../../primitives/Notice';
 
+function useIsAlsoInFamily() {
+  const ids = useSetting('alsoInFamily');
+  return (child: ChildProfile) => child.ids.some((id) => ids.includes(id));
+}
+
 /** The children to ask about. None before the first pull, since the family's own may still be on their way. */
 export function useUndecidedChildren(): ChildProfile[] {
   const me = useCaregiver();
   const kept = useSetting('keptLocalIds');
   const hasPulled = useSetting('lastSyncedAt') !== null;
-  return useProfiles().filter((child) => hasPulled && !isShared(child, me) && !kept.includes(child.id));
+  const isAlsoInFamily = useIsAlsoInFamily();
+  return useProfiles().filter(
+    (child) => hasPulled && !isShared(child, me) && (isAlsoInFamily(child) || !kept.includes(child.id)),
+  );
+}
+
+/** It can't be dismissed: the others' doses arrive, so the child would look shared. */
+function OneWayWarning({ child: { id, name } }: { child: ChildProfile }) {
+  const { t } = useWords();
+  const { change } = useTask();
+  return (
+    <Notice
+      tone="warning"
+      icon="people"
+      title={t('family.oneWayTitle', { name })}
+      body={t('family.oneWayBody', { name })}
+      action={{ label: t('family.oneWayShare'), onPress: () => void change((tx) => shareChild(tx, id)) }}
+    />
+  );
 }
 
 function SharingQuestion({ child }: { child: ChildProfile }) {
@@ -61,5 +84,11 @@ function SharingQuestion({ child }: { child: ChildProfile }) {
 /** One child at a time. */
 export function SharingQuestions() {
   const [child] = useUndecidedChildren();
-  return child && <SharingQuestion key={child.id} child={child} />;
+  const isAlsoInFamily = useIsAlsoInFamily();
+  if (!child) return null;
+  return isAlsoInFamily(child) ? (
+    <OneWayWarning child={child} />
+  ) : (
+    <SharingQuestion key={child.id} child={child} />
+  );
 }

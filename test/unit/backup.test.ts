@@ -197,6 +197,27 @@ test('a child and a dose that were already entered by hand are not doubled', asy
   expect((await phone.status('ada')).last24h).toEqual({ count: 2, mg: 240 });
 });
 
+test('a dose that is in the file and was entered by hand keeps both notes', async () => {
+  await phone.dose(await phone.addChild(), { time: { at: at('08:00') }, note: 'From memory' });
+  const file = fileWith({ note: 'Was sick after' });
+  expect([await phone.restore(file), await phone.restore(file)]).toEqual([true, false]);
+  expect((await phone.overview('ada')).doses).toMatchObject([
+    { id: 'd', note: 'Was sick after\nFrom memory' },
+  ]);
+});
+
+test('a child who was deleted and added again comes back as one, with no dose doubled', async () => {
+  await phone.restore(FILE);
+  await phone.dose('ada', { time: { at: at('03:00') } });
+  await phone.run(deleteChild, 'ada');
+  const byHand = await phone.addChild();
+  for (const time of ['03:00', '08:00']) await phone.dose(byHand, { time: { at: at(time) } });
+  await phone.restore(FILE, { bringBack: [] });
+  expect(await phone.overviews()).toMatchObject([{ child: { id: byHand }, readings: [] }]);
+  await phone.restore(FILE);
+  expect(await phone.overviews()).toMatchObject([{ doses: [{}, {}], readings: [{}] }]);
+});
+
 test('in a family, a file never changes another member’s dose', async () => {
   await phone.restore(FILE);
   await phone.store.changeSettings({ family: { id: 'ours' } });

@@ -17,7 +17,7 @@ import { canChange, DELETED_FROM_FAMILY, isShared } from '../../domain/family/fa
 import { ENTRY_KINDS } from '../../domain/records';
 import type { PickedFile, TextFile } from '../device/device';
 import { mergeChildren } from '../services/children';
-import { putRows, selectByIds, selectEverything, selectRecords } from '../store/rows';
+import { putRows, selectById, selectByIds, selectEverything, selectRecords } from '../store/rows';
 import { medicineSettings, type Database } from '../store/schema';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/Transaction';
@@ -47,8 +47,7 @@ export async function openBackup(store: Store, file: PickedFile): Promise<Opened
   return { backup, questions: restoreQuestions(backup.children, onPhone) };
 }
 
-async function bringBack(tx: Transaction, backup: Backup, childId: string) {
-  const ids = findProfile(buildProfiles(backup.children, []), childId)?.ids ?? [];
+async function bringBack(tx: Transaction, ids: string[]) {
   for (const child of await selectByIds(tx.db, 'children', ids)) {
     // Another member's delete stands for the family, so the child returns on this phone alone.
     if (child.deleted)
@@ -70,14 +69,17 @@ export async function restoreBackup(
     'children',
     childrenToRestore(backup.children, await selectRecords(tx.db, 'children'), tx.settings),
   );
-  for (const child of answers.bringBack) await bringBack(tx, backup, child.id);
+  const profiles = buildProfiles(backup.children, []);
+  const broughtBack = answers.bringBack.flatMap(({ id }) => findProfile(profiles, id)?.ids ?? []);
+  await bringBack(tx, broughtBack);
   for (const { existing, restored } of answers.sameChild) {
+    if ((await selectById(tx.db, 'children', restored.id))?.deleted) continue;
     // The profile that a family knows, or may know, is the one that stays.
     const [duplicate, into] = isShared(existing, tx.settings) ? [restored, existing] : [existing, restored];
     await mergeChildren(tx, duplicate.id, into.id);
   }
 
-  const entries = entriesToRestore(backup, await loadAllData(tx.db), tx.settings);
+  const entries = entriesToRestore(backup, await loadAllData(tx.db), tx.settings, broughtBack);
   for (const kind of ENTRY_KINDS) await tx.put(kind, entries[kind]);
   await putRows(tx.db, medicineSettings, entries.medicineSettings);
   tx.emptiesLog = true;

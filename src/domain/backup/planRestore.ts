@@ -1,7 +1,8 @@
 import { haveSameName, looksLikeSameChild, resolveMerges } from '../children/merges';
 import { buildProfiles, findProfile } from '../children/profile';
 import { canChange, type Caregiver } from '../family/family';
-import { isDose, timeOf, type Child, type LogEntry, type StoredRecord } from '../records';
+import { characterCount } from '../input/text';
+import { isDose, MAX_LENGTH, timeOf, type Child, type LogEntry, type StoredRecord } from '../records';
 import { floorToMinute } from '../time';
 import type { AllData } from './writeBackup';
 
@@ -23,7 +24,8 @@ const isAmong = (children: Child[], { id }: Child) => children.some((child) => c
 
 export function restoreQuestions(inFile: Child[], onPhone: Child[]): RestoreQuestions {
   const addedByHand = survivors(onPhone).filter((child) => !isAmong(inFile, child));
-  const arriving = survivors(inFile).filter((child) => !isAmong(onPhone, child));
+  const live = onPhone.filter(({ deleted }) => !deleted);
+  const arriving = survivors(inFile).filter((child) => !isAmong(live, child));
   const pairs = arriving.flatMap((restored) =>
     addedByHand
       .filter((existing) => existing.birthDate === restored.birthDate || haveSameName(existing, restored))
@@ -33,9 +35,7 @@ export function restoreQuestions(inFile: Child[], onPhone: Child[]): RestoreQues
     .filter(({ likely }) => likely)
     .flatMap(({ restored, existing }) => [restored, existing]);
   return {
-    bringBack: survivors(inFile).filter(({ id }) =>
-      onPhone.some((child) => child.id === id && child.deleted),
-    ),
+    bringBack: arriving.filter((child) => isAmong(onPhone, child)),
     sameChild: pairs.filter(
       (pair) => pair.likely || !(matched.includes(pair.restored) || matched.includes(pair.existing)),
     ),
@@ -47,8 +47,9 @@ function relogged<Entry extends LogEntry>(
   inFile: Entry[],
   onPhone: Entry[],
   children: Child[],
-): Map<string, Entry> {
-  const twins = new Map<string, Entry>();
+  broughtBack: string[],
+): Map<Entry, Entry> {
+  const twins = new Map<Entry, Entry>();
   const merged = buildProfiles(children, []).filter(({ duplicates }) => duplicates.length > 0);
   if (merged.length === 0) return twins;
   const eventOf = (entry: LogEntry) =>
@@ -61,15 +62,35 @@ function relogged<Entry extends LogEntry>(
     const ids = new Set(others.map(({ id }) => id));
     return ({ id, deleted }: Entry) => !deleted && !ids.has(id);
   };
-  const byHand = new Map(onPhone.filter(missingFrom(inFile)).map((entry) => [eventOf(entry), entry]));
-  for (const entry of inFile.filter(missingFrom(onPhone))) {
+  const byHand = new Map(
+    onPhone
+      .filter(missingFrom(inFile))
+      .filter(({ childId }) => !broughtBack.includes(childId))
+      .map((entry) => [eventOf(entry), entry]),
+  );
+  const returning = onPhone.filter(({ childId, deleted }) => !deleted && broughtBack.includes(childId));
+  for (const entry of [...inFile.filter(missingFrom(onPhone)), ...returning]) {
     const twin = byHand.get(eventOf(entry));
     if (!twin || twin.childId === entry.childId) continue;
-    twins.set(entry.id, twin);
+    twins.set(entry, twin);
     // One entry by hand stands for one in the file. A second in the file was a second dose.
     byHand.delete(eventOf(entry));
   }
   return twins;
+}
+
+const rewritten = <Entry extends LogEntry>(entry: Entry, changes: Partial<LogEntry>): Entry => ({
+  ...entry,
+  ...changes,
+  updatedAt: entry.updatedAt + 1,
+  syncState: 'pending',
+});
+
+/** The entry by hand gives way, since a family or a later restore would bring the original again. */
+function asOneEntry<Entry extends LogEntry>(original: Entry, byHand: Entry): Entry[] {
+  const note = [...new Set([original.note, byHand.note])].filter(Boolean).join('\n') || null;
+  const gainsNote = note !== original.note && characterCount(note ?? '') <= MAX_LENGTH.note;
+  return [rewritten(byHand, { deleted: true }), ...(gainsNote ? [rewritten(original, { note })] : [])];
 }
 
 function newerRows<Row extends StoredRecord>(
@@ -98,23 +119,20 @@ export function entriesToRestore(
   inFile: AllData,
   onPhone: AllData,
   me: Caregiver,
+  broughtBack: string[],
 ): Omit<AllData, 'children'> {
   const { children } = onPhone;
   const mayReplace = (row: StoredRecord & { childId: string }) =>
     children.every((child) => child.id !== row.childId || canChange(row, child, me));
-  const wasShared = ({ childId }: LogEntry) =>
-    inFile.children.some(({ id, familyId }) => id === childId && familyId !== null);
 
-  function log<Entry extends LogEntry>(theirs: Entry[], ours: Entry[]): Entry[] {
-    const twins = relogged(theirs, ours, children);
-    return newerRows(theirs, ours, mayReplace).flatMap((entry) => {
-      const twin = twins.get(entry.id);
-      if (!twin) return [entry];
-      // A family would send the file's copy again, so there the one by hand gives way.
-      const retired = { ...twin, deleted: true, updatedAt: twin.updatedAt + 1, syncState: 'pending' };
-      return wasShared(entry) && mayReplace(twin) ? [entry, retired] : [];
-    });
-  }
+  /** Where an id comes twice, the later row stands. */
+  const log = <Entry extends LogEntry>(theirs: Entry[], ours: Entry[]): Entry[] => [
+    ...newerRows(theirs, ours, mayReplace),
+    ...[...relogged(theirs, ours, children, broughtBack)].flatMap(([original, byHand]) => {
+      if (mayReplace(byHand)) return asOneEntry(original, byHand);
+      return mayReplace(original) ? [rewritten(original, { deleted: true })] : [];
+    }),
+  ];
 
   return {
     profileEntries: newerRows(inFile.profileEntries, onPhone.profileEntries, mayReplace),

@@ -31,8 +31,12 @@ export const weightText = (words: Words, kg: number, unit: WeightUnit = 'kg'): s
   words.t(`units.${unit}`, { value: weightNumber(words, kg, unit) });
 
 /** "4 years · 16 kg" */
-export const ageAndWeight = (words: Words, { birthDate, weightKg }: ChildProfile, now: Instant): string =>
-  dotted(ageText(words, birthDate, now), weightKg !== null && weightText(words, weightKg));
+export const ageAndWeight = (
+  words: Words,
+  { birthDate, weightKg }: ChildProfile,
+  unit: WeightUnit,
+  now: Instant,
+): string => dotted(ageText(words, birthDate, now), weightKg !== null && weightText(words, weightKg, unit));
 
 export function weighedAgo(words: Words, at: Instant, now: Instant): string {
   const date = toCalendarDate(at);

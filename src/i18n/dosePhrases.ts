@@ -25,8 +25,13 @@ export const medicineName = (words: Words, medicine: Medicine): string =>
 export const mgText = ({ t, format }: Words, mg: number): string =>
   t('units.mg', { value: format.number(mg, 1) });
 
-export const mgPerKgText = ({ t, format }: Words, mg: number, weightKg: number | null): string | null =>
-  weightKg === null ? null : t('units.mgPerKg', { value: format.number(mg / weightKg, 1) });
+export const mgPerKgText = (
+  { t, format }: Words,
+  mg: number,
+  weightKg: number | null,
+  decimals = 1,
+): string | null =>
+  weightKg === null ? null : t('units.mgPerKg', { value: format.number(mg / weightKg, decimals) });
 
 export const mgRangeText = (words: Words, lowMg: number, highMg: number): string =>
   `${words.format.number(lowMg, 1)}–${mgText(words, highMg)}`;

@@ -1,12 +1,13 @@
 import type { ChildProfile } from '../domain/children/profile';
-import type { Breach } from '../domain/dosing/checkDose';
+import type { Breach, DoseCheck } from '../domain/dosing/checkDose';
 import type { DoseStatus, Wait } from '../domain/dosing/doseStatus';
 import type { Restriction } from '../domain/dosing/restriction';
 import { isAuthor, type Caregiver } from '../domain/family/family';
 import { DOSE_LIMITS } from '../domain/limits';
 import type { Child, Dose, Instant, LogEntry, Medicine } from '../domain/records';
 import { minutesUntil } from '../domain/time';
-import { medicineWord, mgText } from './dosePhrases';
+import { weightText } from './childPhrases';
+import { doseTitle, medicineWord, mgText } from './dosePhrases';
 import { duration, when } from './timePhrases';
 import { capitalised, dotted, type Words } from './words';
 
@@ -77,4 +78,29 @@ export function breachText(words: Words, breach: Breach, medicine: Medicine, sce
         return t('block.tooMuchForAge', { mg: mgText(words, breach.mg) });
       return t(`block.${breach.kind}`, { mg: mgText(words, breach.mg), cap: mgText(words, breach.capMg) });
   }
+}
+
+/** What a poison line will ask about a dose. */
+export function factsForAdvice(
+  words: Words,
+  child: ChildProfile,
+  dose: Dose,
+  { breaches, fullestDay }: DoseCheck,
+): string {
+  const { t } = words;
+  const gap = breaches.find((breach) => breach.kind === 'gap');
+  const facts = [
+    doseTitle(words, dose),
+    gap &&
+      t('dose.sinceOther', {
+        span: duration(words, Math.abs(minutesUntil(dose.givenAt, gap.nearest.givenAt))),
+      }),
+    fullestDay.count > 1 &&
+      t('dose.inDay', {
+        doses: t('counts.doses', { count: fullestDay.count }),
+        mg: mgText(words, fullestDay.mg),
+      }),
+    child.weightKg && t('dose.weighs', { weight: weightText(words, child.weightKg) }),
+  ];
+  return t('dose.adviceFacts', { facts: facts.filter(Boolean).join(', ') });
 }

@@ -60,6 +60,17 @@ test('an Android shortcut speaks, and saves only after a tap', async ({ newPhone
   await expect(phone.card('paracetamol')).toContainText('2 of 4 doses');
 });
 
+test('the shortcut’s answer follows a dose that is logged while it is open', async ({ newPhone }) => {
+  const phone = await newPhone(WITH_TOOLS);
+  await phone.start(ONE_YEAR_OLD);
+  await phone.logDose({ time: '2027-01-11T05:00' });
+  await phone.tap('Android: same dose');
+  await phone.radio('Paracetamol').click();
+  await expect(phone.text(/^Allowed now\./)).toBeVisible();
+  await phone.tap('Icon: Log medicine', /^Save 5 mL/);
+  await expect(phone.text(/^Not yet allowed, next at 14:00/)).toBeVisible();
+});
+
 test('quick actions open their forms', async ({ newPhone }) => {
   const phone = await newPhone(WITH_TOOLS);
   await phone.start(ONE_YEAR_OLD);

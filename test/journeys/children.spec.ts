@@ -1,6 +1,6 @@
 import { sampleFamily } from '../../dev/tools/sampleFamily';
 import { at } from '../support/builders';
-import { expect, FIVE_YEAR_OLD, ONE_YEAR_OLD, test } from './support/test';
+import { expect, FIVE_YEAR_OLD, ONE_YEAR_OLD, SIX_WEEKS_OLD, test } from './support/test';
 
 test('each bad field gets its own message, and nothing typed is lost', async ({ phone }) => {
   await phone.start();
@@ -16,14 +16,17 @@ test('each bad field gets its own message, and nothing typed is lost', async ({ 
   await expect(phone.field('Birth date')).toHaveValue('2027-01-12');
 });
 
-test('24 kg at 18 months asks whether pounds were meant', async ({ phone }) => {
+test('24 kg at 18 months asks whether pounds were meant, and remembers that they were', async ({ phone }) => {
   await phone.start();
   await phone.fillChild({ birthDate: '2025-07-01', weight: '24' });
   await expect(phone.text('That is 52.9 lb.')).toBeVisible();
   await phone.save();
   await expect(phone.dialog()).toContainText('Did you mean 24 lb (10.9 kg)?');
   await phone.tap('Use 24 lb');
-  await phone.showsChild('18 months · 10.9 kg');
+  await phone.showsChild('18 months · 24 lb');
+  await expect(phone.card('paracetamol')).toContainText('Up to 163.3 mg');
+  await phone.tap(/Switch child$/, 'Add child');
+  await expect(phone.radio('lb')).toBeChecked();
 });
 
 test('a missing weight hides the guidance, and its banner leads to Edit Child', async ({ phone }) => {
@@ -104,6 +107,38 @@ test('two children’s data never mix on any screen, and the selection survives 
   }
 });
 
+test('a baby’s urgent warning can be found from her brother’s dashboard', async ({ phone }) => {
+  await phone.start(SIX_WEEKS_OLD);
+  await phone.logReading({ degrees: '38.2' });
+  await phone.addChild({ name: 'Ben', ...FIVE_YEAR_OLD });
+  await phone.tap(/Switch child$/);
+  await expect(phone.button(/^Ada, Get urgent care now/)).toBeVisible();
+  await phone.tap('Close', 'See the warning for Ada');
+  await expect(phone.alert('Get urgent care now')).toContainText('Ada measured 38.2 °C');
+});
+
+test('a dose logged for the wrong child moves with its time, under the other’s limits, and can move back', async ({
+  phone,
+}) => {
+  await phone.start(ONE_YEAR_OLD);
+  await phone.addChild({ name: 'Ben', ...FIVE_YEAR_OLD });
+  await phone.logDose({ amount: '7', time: '2027-01-11T09:00' });
+  await phone.tab('History');
+  await phone.tap(/^Paracetamol 168 mg/, 'This was for Ada');
+  await expect(phone.alert('Over the limit for one dose')).toBeVisible();
+  await phone.radio('Followed the pack').click();
+  await phone.save();
+  await expect(phone.text('Nothing logged yet')).toBeVisible();
+  await phone.tap('Undo', /Switch child$/);
+  await expect(phone.button(/^Ada,.*Paracetamol: Allowed now/)).toBeVisible();
+
+  await phone.tap('Close', /^Paracetamol 168 mg/, 'This was for Ada');
+  await phone.radio('Followed the pack').click();
+  await phone.tap(/^Save/, /Switch child$/);
+  await expect(phone.button(/^Ada,.*Paracetamol in 3 h/)).toBeVisible();
+  await expect(phone.button(/^Ben,.*Paracetamol: Allowed now/)).toBeVisible();
+});
+
 test('the same child is not added twice unasked, and a merge can be undone', async ({ phone }) => {
   await phone.start(ONE_YEAR_OLD);
   await phone.logDose();
@@ -134,7 +169,7 @@ test('a double tap on a weighing’s bin removes one weighing', async ({ phone }
   // With the stopwatch stopped, the two taps are a double tap however busy the machine is.
   await phone.page.evaluate(() => (performance.now = () => 0));
   await phone.tap(/^Remove 16 kg/);
-  await expect(phone.text('Weighing removed')).toBeVisible();
+  await expect(phone.text('16 kg removed for Ada')).toBeVisible();
   await phone.tap(/^Remove 15.1 kg/, 'Close');
   await phone.page.reload();
   await phone.showsChild('15.1 kg');

@@ -14,7 +14,12 @@ test('a repeat dose takes 2 taps and no typing, and can be undone', async ({ pho
   await expect(phone.card('paracetamol')).toContainText('Last: 120 mg at 14:00');
   expect(await phone.page.evaluate(() => window.inputs)).toEqual(['pointerdown', 'pointerdown']);
 
+  const [undo, plus] = await Promise.all(
+    ['Undo', 'Log ibuprofen for Ada'].map((name) => phone.button(name).boundingBox()),
+  );
+  expect(undo.x + undo.width).toBeLessThanOrEqual(plus.x);
   await phone.tap('Undo');
+  await expect(phone.text('Paracetamol 120 mg removed for Ada')).toBeVisible();
   await expect(phone.card('paracetamol')).toContainText(/Allowed now.*Last: 120 mg at 10:00/);
   // By keyboard, since a second tap on the same spot would be taken for a double tap.
   await phone.button('Redo').press('Enter');
@@ -170,4 +175,21 @@ test('reminders say when they are off, and a tap opens the child that it names',
   await phone.tap(/14:00 Ben: the paracetamol wait is over/);
   await phone.showsChild('Ben');
   await expect(phone.card('paracetamol')).toContainText('Next at 14:00');
+});
+
+test('a dose far over the limit gives the facts for the call, and marks its card while the wait runs', async ({
+  phone,
+}) => {
+  await phone.start(ONE_YEAR_OLD);
+  await phone.logDose({ time: '2027-01-11T06:02' });
+  await phone.fillDose({ amount: '12' });
+  await phone.radio('Already given').click();
+  await phone.save();
+  await expect(phone.dialog()).toContainText(
+    'Tell them: Paracetamol 288 mg, 3 h 58 min from another dose, 2 doses and 408 mg in 24 hours, a weight of 10 kg.',
+  );
+  await phone.tap('OK');
+  await expect(phone.card('paracetamol')).toContainText('That dose was outside the limits');
+  await phone.returnAt(at('14:00'));
+  await expect(phone.card('paracetamol')).not.toContainText('outside the limits');
 });

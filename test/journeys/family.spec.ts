@@ -62,6 +62,20 @@ test('both log offline and both get the alert, which only the later author can r
   await expect(mum.card('paracetamol')).toContainText('1 of 4 doses');
 });
 
+test('when both set out to remove their entry of one dose, one stays', async ({ newPhone }) => {
+  const { mum, dad } = await bothLogOffline(newPhone);
+  await dad.tap('Sort this out', 'One dose, logged twice');
+  await mum.tab('History');
+  await mum.tap(/^Paracetamol 120 mg/, 'Delete this entry');
+  await expect(mum.dialog()).toContainText('check that the other entry stays');
+  await mum.tap('Delete');
+  await expect(dad.card('paracetamol')).toContainText('1 of 4 doses');
+  await dad.tap('Remove my entry');
+  await expect(dad.dialog()).toContainText('so yours was kept');
+  await dad.tap('OK');
+  await expect(dad.card('paracetamol')).toContainText('1 of 4 doses');
+});
+
 test('both had added the same child before joining, and deleting one profile warns the other', async ({
   newPhone,
 }) => {

@@ -78,6 +78,17 @@ export const TOURS = {
     await see(phone, 'history');
     await phone.tap(/^39.2 °C/);
     await see(phone, 'temperature');
+    await phone.tap('Close');
+    await phone
+      .button(/^Paracetamol/)
+      .first()
+      .click();
+    await phone.button('Delete this entry').scrollIntoViewIfNeeded();
+    await see(phone, 'dose-edit');
+    await phone.tap('This was for Ben');
+    await see(phone, 'dose-move');
+    await phone.tap('Close', /^39.2 °C/, 'Delete this entry');
+    await see(phone, 'history-removed');
   },
 
   async 'unusual charts'(newPhone, see, variant) {
@@ -109,6 +120,8 @@ export const TOURS = {
     await see(phone, 'chart-doses-only');
     await phone.switchTo('Cleo');
     await see(phone, 'chart-one-reading');
+    await phone.tab('Dashboard');
+    await see(phone, 'dashboard-sibling');
   },
 
   async doses(newPhone, see, variant) {

@@ -33,6 +33,14 @@ describe('the suggested amount', () => {
     expect(suggestAmount({ lowMg: 65, highMg: 97.5 }, liquid(100, 1))).toBe(0.9);
   });
 
+  test('is whole suppositories, but may be half a tablet', () => {
+    const range = { lowMg: 125, highMg: 187.5 };
+    const suppository = (mg) => ({ ...tablet(mg), form: 'suppository' });
+    expect(
+      [tablet(125), suppository(125), suppository(250)].map((each) => suggestAmount(range, each)),
+    ).toEqual([1.5, 1, null]);
+  });
+
   test('is never 0', () => {
     expect(suggestAmount({ lowMg: 10, highMg: 15 }, liquid(200, 1))).toBeNull();
     expect(suggestAmount({ lowMg: 100, highMg: 150 }, tablet(500))).toBeNull();

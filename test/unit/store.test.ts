@@ -204,3 +204,9 @@ test('erasing leaves no trace in the file', async () => {
   });
   expect(Buffer.from(phone.world.sqlite.export()).includes('Shivering')).toBe(false);
 });
+
+test('correcting a dose’s medicine forgets the bottle that was never used', async () => {
+  const { dose } = await phone.dose(ada, { medicine: 'ibuprofen' });
+  await phone.dose(ada, { id: dose.id });
+  expect((await phone.overview(ada)).medicineSettings).toMatchObject([{ medicine: 'paracetamol' }]);
+});

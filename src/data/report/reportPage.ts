@@ -47,12 +47,14 @@ dd b { display: block; font-size: 17px; }
 figure { margin: 0; text-align: center; break-inside: avoid; }
 figcaption svg { margin: 0 4px -2px 16px; }
 table { width: 100%; border-collapse: collapse; font-size: 12px; }
-th, td { text-align: left; vertical-align: top; padding: 3px 10px 3px 0; border-bottom: 1px solid #ccc; min-width: 4em; }
+th, td { text-align: left; vertical-align: top; padding: 3px 10px 3px 0; border-bottom: 1px solid #ccc; overflow-wrap: normal; }
+td:nth-child(n + 3) { min-width: 3em; overflow-wrap: anywhere; }
 th { border-color: #111; }
-td:first-child { white-space: nowrap; }
 tr { break-inside: avoid; }
 footer { margin-top: 12px; }
-@media print { body { padding: 0; } td:nth-child(2) { white-space: nowrap; } }`;
+@media print { body { padding: 0; } }
+@media print, (min-width: 600px) { td:nth-child(-n + 2) { white-space: nowrap; } }
+@media screen and (max-width: 599px) { figure { overflow-x: auto; } figure > svg { min-width: 600px; } }`;
 
 const path = ({
   d,

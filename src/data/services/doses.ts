@@ -1,15 +1,24 @@
 import { measuresOf } from '../../domain/dosing/amount';
 import { breachKeys, checkDose, isSameDose, type DoseCheck } from '../../domain/dosing/checkDose';
+import type { DoubleDose } from '../../domain/dosing/doubleDose';
 import type { Strength } from '../../domain/dosing/strength';
 import { entryTimeProblem, resolveEntryTime } from '../../domain/input/entryTime';
 import { optionalText } from '../../domain/input/text';
 import type { Dose, Medicine, MedicineSetting } from '../../domain/records';
 import { floorToMinute } from '../../domain/time';
 import { loadDosesAround } from '../store/childQueries';
-import { putRows } from '../store/rows';
+import { putRows, selectById } from '../store/rows';
 import { medicineSettings } from '../store/schema';
 import type { Transaction } from '../store/Transaction';
-import { prepareEntry, type BadTime, type EntryChange, type EntryDraft } from './entries';
+import {
+  deleteEntry,
+  forgetUnusedBottle,
+  prepareEntry,
+  type BadTime,
+  type EntryChange,
+  type EntryDraft,
+} from './entries';
+import { WriteRefused } from './refusals';
 
 export interface DoseDraft extends EntryDraft {
   medicine: Medicine;
@@ -17,10 +26,12 @@ export interface DoseDraft extends EntryDraft {
   amount: number;
   /** `covers` holds the keys of the breaches that the caregiver saw. */
   override: { reason: string; covers: string[] } | null;
+  /** The same dose under another child, which this one replaces. */
+  movedFromId?: string;
 }
 
 export type DoseOutcome =
-  | { outcome: 'saved'; dose: Dose; check: DoseCheck; change: EntryChange }
+  | { outcome: 'saved'; dose: Dose; check: DoseCheck; change: EntryChange; alsoChanged: EntryChange[] }
   | { outcome: 'blocked'; check: DoseCheck }
   | BadTime;
 
@@ -45,6 +56,7 @@ export async function saveDose(tx: Transaction, draft: DoseDraft): Promise<DoseO
     overrideReason: check.level === 'clear' ? null : reason,
   };
   await tx.put('doses', [dose]);
+  if (change.before) await forgetUnusedBottle(tx, change.before);
 
   // Correcting or backdating an earlier dose says nothing of the bottle in use now.
   const isLatest = !doses.some(
@@ -54,7 +66,18 @@ export async function saveDose(tx: Transaction, draft: DoseDraft): Promise<DoseO
     const bottle = { ...strength, childId: child.id, medicine, lastVolumeMl: dose.volumeMl, updatedAt: now };
     await putRows(tx.db, medicineSettings, [bottle satisfies MedicineSetting]);
   }
-  return { outcome: 'saved', dose, check, change };
+  const alsoChanged = draft.movedFromId ? [await deleteEntry(tx, 'doses', draft.movedFromId)] : [];
+  return { outcome: 'saved', dose, check, change, alsoChanged };
+}
+
+/** The other caregiver may have deleted their entry while this one was being asked. */
+export async function removeDoubledEntry(
+  tx: Transaction,
+  { earlier, later }: DoubleDose,
+): Promise<EntryChange> {
+  const other = await selectById(tx.db, 'doses', earlier.id);
+  if (other?.deleted || !isSameDose(other, earlier)) throw new WriteRefused('otherDoseGone');
+  return deleteEntry(tx, 'doses', later.id);
 }
 
 /** Far more than can be raised in the days that an alert lasts. */

@@ -26,6 +26,7 @@ export interface EntryChange<Kind extends EntryKind = EntryKind> {
   kind: Kind;
   id: string;
   before: RecordTypes[Kind] | null;
+  removes?: boolean;
 }
 
 /** What saving a dose and a reading have in common: the child, the version being replaced, and shared fields. */
@@ -53,7 +54,7 @@ async function ownEntry(tx: Transaction, kind: EntryKind, id: string) {
 }
 
 /** With no dose left to compare it with, a strength that was picked by mistake would be assumed again. */
-async function forgetUnusedBottle(tx: Transaction, { childId, medicine }: Dose) {
+export async function forgetUnusedBottle(tx: Transaction, { childId, medicine }: Dose) {
   const given = tx.db
     .select({ id: doses.id })
     .from(doses)
@@ -69,7 +70,7 @@ export async function deleteEntry(tx: Transaction, kind: EntryKind, id: string):
   const before = await ownEntry(tx, kind, id);
   if (before) await tx.remove(kind, before);
   if (before && 'givenAt' in before) await forgetUnusedBottle(tx, before);
-  return { kind, id, before };
+  return { kind, id, before, removes: true };
 }
 
 /** A newer write, not a rollback: the change may have reached another phone already. */
@@ -77,5 +78,12 @@ export async function undoChange(tx: Transaction, { kind, id, before }: EntryCha
   if (!before || before.deleted) return deleteEntry(tx, kind, id);
   const current = await ownEntry(tx, kind, id);
   if (current) await tx.edit(kind, current, before);
+  if (current && 'givenAt' in current) await forgetUnusedBottle(tx, current);
   return { kind, id, before: current };
+}
+
+export async function undoChanges(tx: Transaction, changes: EntryChange[]): Promise<EntryChange[]> {
+  const undone: EntryChange[] = [];
+  for (const change of changes) undone.push(await undoChange(tx, change));
+  return undone;
 }

@@ -6,7 +6,7 @@ import type { Transaction } from '../store/Transaction';
 
 /** A write that the records no longer permit, because another phone changed them first. */
 export class WriteRefused extends Error {
-  constructor(readonly reason: 'childGone' | 'notYours') {
+  constructor(readonly reason: 'childGone' | 'otherDoseGone' | 'notYours') {
     super(reason);
   }
 }

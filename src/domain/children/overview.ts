@@ -1,8 +1,10 @@
+import { checkDose } from '../dosing/checkDose';
 import { doseStatus, type DoseStatus } from '../dosing/doseStatus';
 import { bottleInHand, repeatAmount } from '../dosing/repeatDose';
 import { strengthOf, type Strength } from '../dosing/strength';
 import type { Region } from '../limits';
 import type { Dose, Instant, Medicine, MedicineSetting, Reading } from '../records';
+import { adviceFor, type Advice } from '../temperature/advice';
 import type { ChildProfile } from './profile';
 
 /** No rule looks further back: 7 days of backdating or of a banner, a 24 h window, and a day to spare. */
@@ -22,6 +24,20 @@ export const statusOf = (
   region: Region,
   now: Instant,
 ): DoseStatus => doseStatus({ child: overview.child, doses: overview.doses, medicine, region, now });
+
+export const urgentAdviceFor = (overview: ChildOverview, now: Instant): Advice | undefined =>
+  adviceFor(overview.child.birthDate, overview, now).find(({ urgent }) => urgent);
+
+/** Until the wait after it is over, so that every caregiver sees what its author was told once. */
+export function lastDoseNeedsAdvice(
+  { child, doses }: ChildOverview,
+  { medicine, lastDose, wait }: DoseStatus,
+  region: Region,
+  now: Instant,
+): boolean {
+  if (!wait || !lastDose?.overrideReason) return false;
+  return checkDose({ child, doses, medicine, region, now }, lastDose).level === 'red';
+}
 
 export function rememberedBottle({ medicineSettings }: ChildOverview, medicine: Medicine): Strength | null {
   const [latest] = medicineSettings

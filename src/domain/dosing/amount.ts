@@ -6,7 +6,8 @@ import { mgPerMl, strengthOf, type Strength } from './strength';
 
 /** An amount is mL of a liquid, or a number of tablets or suppositories. */
 const AMOUNT_STEP = 0.5;
-const FINE_STEP_ML = 0.1;
+/** The least that the app suggests measuring. Half a suppository can be recorded, but it needn't hold half the dose. */
+const FINEST_STEP: Record<DoseForm, number> = { liquid: 0.1, tablet: 0.5, suppository: 1 };
 
 export const LARGE_AMOUNT_ML = 20;
 
@@ -46,13 +47,13 @@ export interface MgRange {
 /** The most that can be measured out without passing the top of the range. Never 0. */
 export function suggestAmount({ lowMg, highMg }: MgRange, strength: Strength): number | null {
   const coarse = amountHolding(highMg, strength, AMOUNT_STEP, Math.floor);
-  const needsFinerStep = strength.form === 'liquid' && mgIn(coarse, strength) < lowMg;
-  return (needsFinerStep ? amountHolding(highMg, strength, FINE_STEP_ML, Math.floor) : coarse) || null;
+  if (strength.form === 'liquid' && mgIn(coarse, strength) >= lowMg) return coarse;
+  return amountHolding(highMg, strength, FINEST_STEP[strength.form], Math.floor) || null;
 }
 
 /** The range as amounts, rounded inwards. Null where no measurable amount lies in it. */
 export function amountRange(range: MgRange, strength: Strength): { low: number; high: number } | null {
-  const step = strength.form === 'liquid' ? FINE_STEP_ML : AMOUNT_STEP;
+  const step = FINEST_STEP[strength.form];
   const low = amountHolding(range.lowMg, strength, step, Math.ceil);
   const high = amountHolding(range.highMg, strength, step, Math.floor);
   return low <= high ? { low, high } : null;

@@ -70,7 +70,6 @@ export const children = {
     weighed: 'Weighed {{ago}}',
     update: 'Update',
     removeWeighing: 'Remove {{weight}} from {{date}}',
-    weighingRemoved: 'Weighing removed',
     limits: 'Limits at this weight',
     limitsWithoutWeight: 'Limits',
     spacing: '{{hours, number}} h apart',

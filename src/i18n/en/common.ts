@@ -4,6 +4,7 @@ export const common = {
     cancel: 'Cancel',
     close: 'Close',
     delete: 'Delete',
+    dismiss: 'Dismiss',
     ok: 'OK',
     redo: 'Redo',
     retry: 'Try again',
@@ -65,8 +66,9 @@ export const common = {
     keepEditing: 'Keep editing',
     discard: 'Discard',
     deleteEntry: 'Delete this entry',
-    deleted: 'Entry deleted',
-    undone: 'Undone: {{message}}',
+    saved: '{{entry}} saved for {{name}}',
+    removed: '{{entry}} removed for {{name}}',
+    undone: 'That change is undone',
   },
   states: {
     loading: 'Loading',
@@ -84,6 +86,7 @@ export const common = {
       'It could not be saved on this phone, which may be out of storage. Nothing was changed, and anything you typed is still here.',
     file: 'The file could not be written or read. Check the phone’s free storage and try again.',
     childGone: 'This child’s profile has been deleted, so nothing was saved.',
+    otherDoseGone: 'The other entry has been removed or changed meanwhile, so yours was kept.',
     notYours: 'Only the caregiver who added this can change it.',
   },
 } as const;

@@ -27,6 +27,7 @@ export const dosing = {
     medicineIs: '{{medicine}}: {{status}}',
     medicineIn: '{{medicine}} in {{status}}',
     noDose: 'No doses yet',
+    lastOutsideLimits: 'That dose was outside the limits. Get advice if nobody has yet.',
     log: 'Log {{medicine}} for {{name}}',
   },
   dose: {
@@ -73,7 +74,12 @@ export const dosing = {
     save: 'Save {{amount}} for {{name}}',
     saveDose: 'Save dose for {{name}}',
     needsReason: 'Give a reason first',
-    saved: '{{dose}} saved for {{name}}',
+    deleteTitle: 'Delete this dose for everyone?',
+    deleteBody:
+      'It stops counting on every phone. If it was given and logged twice, check that the other entry stays.',
+    move: 'Move dose',
+    moveTo: 'This was for {{name}}',
+    moveHint: 'Saving takes it off the other child’s record, and checks it against {{name}}’s limits.',
     largeTitle: 'Is {{amount}} right?',
     largeBody:
       'That is {{mg}}, and more than {{usual, number}} mL is unusual for one dose. Check that you entered mL and not mg.',
@@ -84,6 +90,10 @@ export const dosing = {
     adviceTitle: 'Recorded. Now get advice',
     adviceBody:
       'This dose was outside the limits. Call a pharmacist, doctor or poison line now, even if {{name}} seems well. Have the pack with you.',
+    adviceFacts: 'Tell them: {{facts}}.',
+    sinceOther: '{{span}} from another dose',
+    weighs: 'a weight of {{weight}}',
+    inDay: '{{doses}} and {{mg}} in 24 hours',
   },
   strength: {
     title: 'Strength on the label',

@@ -31,10 +31,10 @@ export const temperature = {
     switchUnit: 'Switch to {{unit}}',
     save: 'Save {{temperature}} for {{name}}',
     saveReading: 'Save reading for {{name}}',
-    saved: '{{temperature}} saved for {{name}}',
   },
   advice: {
     measured: '{{name}} measured {{temperature}} {{when}}.',
+    forSibling: 'See the warning for {{name}}',
     newbornFever: {
       title: 'Get urgent care now',
       body: 'A baby under {{months, number}} months with {{degrees}} or more must be seen urgently, even if the fever comes down.',

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { statusOf, type ChildOverview } from '../../domain/children/overview';
+import { statusOf, urgentAdviceFor, type ChildOverview } from '../../domain/children/overview';
 import { newest } from '../../domain/order';
 import { MEDICINES, timeOf } from '../../domain/records';
 import { isStale, severityOf } from '../../domain/temperature/severity';
 import { medicineWord } from '../../i18n/dosePhrases';
 import { statusHeadline } from '../../i18n/limitPhrases';
-import { readingTitle } from '../../i18n/temperaturePhrases';
+import { adviceText, readingTitle } from '../../i18n/temperaturePhrases';
 import { ago } from '../../i18n/timePhrases';
 import { capitalised, dotted } from '../../i18n/words';
 import { useSetting, useWords } from '../hooks/appContext';
@@ -39,7 +39,9 @@ function ChildRow({ overview, selected, onPress }: ChildRowProps) {
   const now = useNow();
   const { child } = overview;
   const reading = newest(overview.readings, timeOf);
+  const urgent = urgentAdviceFor(overview, now);
   const lines = [
+    ...(urgent ? [{ text: adviceText(words, urgent.kind, unit).title, colour: palette.error }] : []),
     {
       text: reading
         ? dotted(readingTitle(words, reading, unit), ago(words, reading.takenAt, now))

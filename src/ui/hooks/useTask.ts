@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
-import { undoChange, type EntryChange } from '../../data/services/entries';
+import { undoChanges, type EntryChange } from '../../data/services/entries';
 import { WriteRefused } from '../../data/services/refusals';
 import type { Settings } from '../../data/store/settings';
 import type { Store } from '../../data/store/store';
@@ -53,25 +53,31 @@ export function useTask() {
     return result;
   };
 
-  const change = (work: Parameters<Store['write']>[0]) => run(() => write(work));
-
   return {
     busy,
     run,
     write,
-    change,
+    change: (work: Parameters<Store['write']>[0]) => run(() => write(work)),
     changeSettings: (changes: Partial<Settings>) => services.store.changeSettings(changes).catch(report),
 
-    offerUndo(message: string, entryChange: EntryChange) {
+    /** `entry` names what was saved or removed, and `name` the child. */
+    offerUndo(changes: EntryChange[], names: { entry: string; name: string }) {
+      const toast = (made: EntryChange[], otherwise: string) =>
+        made.every(({ removes }) => removes)
+          ? { message: t('form.removed', names), warns: true }
+          : { message: otherwise };
       async function undo() {
-        const undone = await write((tx) => undoChange(tx, entryChange));
-        const redo = () => void change((tx) => undoChange(tx, undone));
+        const undone = await write((tx) => undoChanges(tx, changes));
+        const redo = () => void run(() => write((tx) => undoChanges(tx, undone)));
         showToast({
-          message: t('form.undone', { message }),
+          ...toast(undone, t('form.undone')),
           action: { label: t('actions.redo'), onPress: redo },
         });
       }
-      showToast({ message, action: { label: t('actions.undo'), onPress: () => void run(undo) } });
+      showToast({
+        ...toast(changes, t('form.saved', names)),
+        action: { label: t('actions.undo'), onPress: () => void run(undo) },
+      });
     },
   };
 }

@@ -15,8 +15,8 @@ export type RootStackParams = {
   Preferences: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  /** With a dose or a reading, the form edits it. */
-  LogMedicine: AboutChild & { medicine?: Medicine; dose?: Dose };
+  /** With a dose or a reading, the form edits it. A `moved` dose was logged for another child by mistake. */
+  LogMedicine: AboutChild & { medicine?: Medicine; dose?: Dose; moved?: Dose };
   LogTemperature: AboutChild & { reading?: Reading };
   AddChild: undefined;
   EditChild: AboutChild;

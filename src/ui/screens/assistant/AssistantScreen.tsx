@@ -4,10 +4,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { repeatOf, statusOf } from '../../../domain/children/overview';
 import { MEDICINES, type Medicine } from '../../../domain/records';
 import { MINUTE } from '../../../domain/time';
+import { sayStatus } from '../../../i18n/assistantPhrases';
 import { amountWithStrength, medicineName } from '../../../i18n/dosePhrases';
+import { BlindSpotHint } from '../../components/BlindSpotHint';
 import { StackScreen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
-import { useServices, useWords } from '../../hooks/appContext';
+import { useServices, useSetting, useWords } from '../../hooks/appContext';
 import { useSelectedOverview } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
 import { useTask } from '../../hooks/useTask';
@@ -27,7 +29,7 @@ export function AssistantScreen({ route: { params } }: { route: { params: RootSt
   const now = useNow();
   const { run, busy } = useTask();
   const { command } = params;
-  const [medicine, setMedicine] = useState(params.medicine);
+  const [medicine, setMedicine] = useState(command === 'logTemperature' ? undefined : params.medicine);
   const [answer, setAnswer] = useState('');
   const [reply, setReply] = useState<{ speech: string; isFinal: boolean }>();
 
@@ -49,6 +51,15 @@ export function AssistantScreen({ route: { params } }: { route: { params: RootSt
   });
   useEffect(() => begin(), []);
 
+  const status = overview && medicine && statusOf(overview, medicine, words.region, now);
+  // Worked out afresh, since a dose can be logged while this screen stays open.
+  const currentAnswer =
+    useSetting('voiceEnabled') &&
+    reply &&
+    !reply.isFinal &&
+    status &&
+    sayStatus(words, overview.child, status, now);
+
   function mainButton() {
     if (!overview || !reply || reply.isFinal || command === 'doseStatus') {
       return (
@@ -61,8 +72,7 @@ export function AssistantScreen({ route: { params } }: { route: { params: RootSt
       busy,
       onPress: () => void send({ command, medicine, answer }, { saves: true }),
     };
-    if (!medicine) return <Button {...save} />;
-    const status = statusOf(overview, medicine, words.region, now);
+    if (!status) return <Button {...save} />;
     const { strength, amount } = repeatOf(overview, status, now);
     if (status.allowed && strength && amount)
       return <Button {...save} detail={amountWithStrength(words, amount, strength)} />;
@@ -89,8 +99,12 @@ export function AssistantScreen({ route: { params } }: { route: { params: RootSt
         />
       )}
       <Stack role="status">
-        <EmptyState icon="mic" title={reply?.speech ?? t(busy ? 'states.loading' : 'voice.whichMedicine')} />
+        <EmptyState
+          icon="mic"
+          title={currentAnswer || reply?.speech || t(busy ? 'states.loading' : 'voice.whichMedicine')}
+        />
       </Stack>
+      {!!currentAnswer && <BlindSpotHint child={overview.child} />}
       {command === 'logTemperature' && !reply?.isFinal && (
         <TextField
           label={t('reading.temperature')}

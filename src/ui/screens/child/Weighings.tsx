@@ -29,10 +29,9 @@ export function Weighings({ child }: { child: ChildProfile }) {
   const [latest] = child.weighings;
   const needsWeighing = !latest || isWeighingDue(latest.recordedAt, child.birthDate, now);
 
-  const remove = (id: string) =>
-    run(async () =>
-      offerUndo(t('profile.weighingRemoved'), await write((tx) => deleteEntry(tx, 'profileEntries', id))),
-    );
+  async function remove(id: string, entry: string) {
+    offerUndo([await write((tx) => deleteEntry(tx, 'profileEntries', id))], { entry, name: child.name });
+  }
 
   return (
     <Section title={t('profile.weight')}>
@@ -78,7 +77,7 @@ export function Weighings({ child }: { child: ChildProfile }) {
                 <Touch
                   ignoreStrayTap
                   label={t('profile.removeWeighing', shown)}
-                  onPress={() => void remove(weighing.id)}
+                  onPress={() => void run(() => remove(weighing.id, shown.weight))}
                   style={styles.remove}
                 >
                   <Icon name="trash" colour={palette.second} size={18} />

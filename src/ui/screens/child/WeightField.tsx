@@ -33,7 +33,7 @@ export function weightProblem(words: Words, { text, unit }: TypedWeight): string
   });
 }
 
-/** Asks once about a weight that doesn't fit the age. Resolves to the kg to save, or undefined to go back. */
+/** Asks once about a weight that doesn't fit the age. Resolves to what was meant, or undefined to go back. */
 export async function confirmWeight(
   words: Words,
   kg: number,
@@ -42,7 +42,8 @@ export async function confirmWeight(
   now: Instant,
 ) {
   const doubt = weightDoubt(kg, unit, birthDate, now);
-  if (!doubt) return kg;
+  const asTyped = { kg, unit };
+  if (!doubt) return asTyped;
   const { t, format } = words;
   const { fit, likelyKg } = doubt;
   const weight = weightText(words, kg, unit);
@@ -50,7 +51,7 @@ export async function confirmWeight(
   const title = likelyKg
     ? t('weight.didYouMean', { other, converted: weightText(words, likelyKg, unit) })
     : t('weight.isItRight', { weight });
-  return ask(
+  return ask<typeof asTyped>(
     {
       title,
       body: t(`weight.doubt.${fit}`, { weight, age: ageText(words, birthDate, now) }),
@@ -58,9 +59,15 @@ export async function confirmWeight(
     },
     [
       ...(likelyKg
-        ? [{ label: t('weight.use', { weight: other }), kind: 'primary' as const, answer: likelyKg }]
+        ? [
+            {
+              label: t('weight.use', { weight: other }),
+              kind: 'primary' as const,
+              answer: { kg: likelyKg, unit: otherWeightUnit(unit) },
+            },
+          ]
         : []),
-      { label: t('weight.keep', { weight }), answer: kg },
+      { label: t('weight.keep', { weight }), answer: asTyped },
       { label: t('weight.change'), kind: 'link' },
     ],
   );

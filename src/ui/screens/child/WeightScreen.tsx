@@ -22,14 +22,16 @@ export const WeightScreen = forRouteChild(function Weight({ overview: { child } 
 
   async function save() {
     const typedKg = parseWeight(weight.text, weight.unit).value;
-    const kg = typedKg && (await confirmWeight(words, typedKg, weight.unit, child.birthDate, device.now()));
-    if (!kg) return;
+    const meant =
+      typedKg && (await confirmWeight(words, typedKg, weight.unit, child.birthDate, device.now()));
+    if (!meant) return;
+    const { kg, unit } = meant;
     await form.write(async (tx) => {
       await recordWeight(tx, child.id, kg);
-      await tx.changeSettings({ weightUnit: weight.unit });
+      await tx.changeSettings({ weightUnit: unit });
     });
     form.close();
-    showToast({ message: t('weight.saved', { weight: weightText(words, kg), name }) });
+    showToast({ message: t('weight.saved', { weight: weightText(words, kg, unit), name }) });
   }
 
   return (

@@ -79,17 +79,19 @@ export function useChildForm(edited?: ChildProfile) {
   async function chooseWeight(birthDate: string) {
     const typedKg = parseWeight(weight.text, weight.unit).value;
     if (!typedKg || (isWeightAsStored && birthDate === child?.birthDate)) return null;
-    const kg = await confirmWeight(words, typedKg, weight.unit, birthDate, device.now());
-    return isWeightAsStored && kg === typedKg ? null : kg;
+    const meant = await confirmWeight(words, typedKg, weight.unit, birthDate, device.now());
+    return isWeightAsStored && meant?.kg === typedKg ? null : meant;
   }
 
   async function save(values: ChildValues) {
     const identity = { name: tidyName(values.name), birthDate: values.birthDate };
-    const weightKg = await chooseWeight(identity.birthDate);
-    const profile = weightKg === undefined ? undefined : await chooseProfile(identity);
-    if (weightKg === undefined || profile === undefined) return;
+    const weighing = await chooseWeight(identity.birthDate);
+    if (weighing === undefined) return;
+    const profile = await chooseProfile(identity);
+    if (profile === undefined) return;
+    const weightKg = weighing?.kg ?? null;
     await form.write(async (tx) => {
-      await tx.changeSettings({ weightUnit: weight.unit });
+      await tx.changeSettings({ weightUnit: weighing?.unit ?? weight.unit });
       if (!profile) {
         const id = await addChild(tx, { ...identity, weightKg });
         if (asksSharing) await (sharing === 'add' ? shareChild : keepChildLocal)(tx, id);

@@ -8,7 +8,7 @@ import { ageAndWeight } from '../../../i18n/childPhrases';
 import { badgeText } from '../../../i18n/syncPhrases';
 import { ChildAvatar } from '../../components/ChildAvatar';
 import { ChildSwitcher } from '../../components/ChildSwitcher';
-import { useWords } from '../../hooks/appContext';
+import { useSetting, useWords } from '../../hooks/appContext';
 import { useSyncStatus } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
 import { Icon, type IconName } from '../../primitives/Icon';
@@ -67,7 +67,7 @@ function SyncBadge() {
 
 export const DashboardHeader = memo(function DashboardHeader({ child }: { child: ChildProfile }) {
   const words = useWords();
-  const facts = ageAndWeight(words, child, useNow());
+  const facts = ageAndWeight(words, child, useSetting('weightUnit'), useNow());
   return (
     <Row>
       <ChildSwitcher summary={`${child.name}, ${facts}`} style={styles.switcher}>

@@ -1,8 +1,7 @@
-import { settleDoubleDose } from '../../../data/services/doses';
-import { deleteEntry } from '../../../data/services/entries';
+import { removeDoubledEntry, settleDoubleDose } from '../../../data/services/doses';
 import { findDoubleDoses, type DoubleDose } from '../../../domain/dosing/doubleDose';
 import { canChange } from '../../../domain/family/family';
-import { medicineName } from '../../../i18n/dosePhrases';
+import { doseTitle, medicineName } from '../../../i18n/dosePhrases';
 import { otherAuthor, whoGave } from '../../../i18n/limitPhrases';
 import type { ChildScreenProps } from '../../components/childScreens';
 import { useCaregiver, useSetting, useWords } from '../../hooks/appContext';
@@ -28,7 +27,8 @@ export function DoubleDoseAlert({ overview: { child, doses } }: ChildScreenProps
     ...[alert.earlier, alert.later].map((dose) => whoGave(words, dose, { child, me, now })),
   ].join(' ');
 
-  async function oneDose({ later }: DoubleDose) {
+  async function oneDose(pair: DoubleDose) {
+    const { later } = pair;
     const who = otherAuthor(words, later, child, me);
     if (who && !canChange(later, child, me))
       return tell({
@@ -38,7 +38,8 @@ export function DoubleDoseAlert({ overview: { child, doses } }: ChildScreenProps
       });
     const question = { title: t('doubleDose.removeTitle'), body: t('doubleDose.removeBody') };
     if (await confirm(question, t('doubleDose.remove'))) {
-      offerUndo(t('form.deleted'), await write((tx) => deleteEntry(tx, 'doses', later.id)));
+      const change = await write((tx) => removeDoubledEntry(tx, pair));
+      offerUndo([change], { entry: doseTitle(words, later), name: child.name });
     }
   }
 

@@ -27,12 +27,13 @@ function Trend({ readings, colour }: { readings: Reading[]; colour: string }) {
   const size = { width: useIsNarrow() ? 72 : 112, height: 48 };
   const marks = trendMarks(readings, size);
   const latest = marks.at(-1);
-  if (!latest || marks.length < 2) return null;
+  const line = temperatureLine(marks);
+  if (!latest || !line.includes('L')) return null;
   return (
     <View aria-hidden>
       <Svg {...size}>
         <Path
-          d={temperatureLine(marks)}
+          d={line}
           fill="none"
           stroke={colour}
           strokeWidth={2.5}

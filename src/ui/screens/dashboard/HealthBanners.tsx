@@ -1,4 +1,5 @@
 import { recordAdviceTaken } from '../../../data/services/children';
+import { urgentAdviceFor } from '../../../domain/children/overview';
 import { paracetamolExcess } from '../../../domain/dosing/restriction';
 import { adviceFor, type Advice } from '../../../domain/temperature/advice';
 import { medicineWord, mgText } from '../../../i18n/dosePhrases';
@@ -10,7 +11,9 @@ import { useOverviews } from '../../hooks/queries';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useNow } from '../../hooks/useNow';
 import { useTask } from '../../hooks/useTask';
+import { ListRow } from '../../primitives/ListRow';
 import { Notice } from '../../primitives/Notice';
+import { usePalette } from '../../theme/theme';
 import { DoubleDoseAlert } from './DoubleDoseAlert';
 
 function ExcessBanner({ overview: { child, doses } }: ChildScreenProps) {
@@ -40,6 +43,23 @@ function ExcessBanner({ overview: { child, doses } }: ChildScreenProps) {
         label: t('excess.settle'),
         onPress: () => void run(settle),
       }}
+    />
+  );
+}
+
+/** Only a pointer, so that one child's reading is never taken for another's. */
+function SiblingWarning({ overview }: ChildScreenProps) {
+  const { t } = useWords();
+  const { error } = usePalette();
+  const { changeSettings } = useTask();
+  const { id, name } = overview.child;
+  if (!urgentAdviceFor(overview, useNow())) return null;
+  return (
+    <ListRow
+      icon="urgent"
+      colour={error}
+      title={t('advice.forSibling', { name })}
+      onPress={() => void changeSettings({ selectedChildId: id })}
     />
   );
 }
@@ -82,6 +102,11 @@ export function HealthBanners({ overview }: ChildScreenProps) {
       {everyChild.map((each) => (
         <DoubleDoseAlert key={each.child.id} overview={each} />
       ))}
+      {everyChild
+        .filter(({ child }) => child.id !== overview.child.id)
+        .map((each) => (
+          <SiblingWarning key={each.child.id} overview={each} />
+        ))}
       {advice.filter(({ urgent }) => !urgent).map(banner)}
     </>
   );

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { repeatOf, statusOf, type ChildOverview } from '../../../domain/children/overview';
+import {
+  repeatOf,
+  statusOf,
+  lastDoseNeedsAdvice,
+  type ChildOverview,
+} from '../../../domain/children/overview';
 import { suggestAmount } from '../../../domain/dosing/amount';
 import type { DoseStatus } from '../../../domain/dosing/doseStatus';
 import { isShared } from '../../../domain/family/family';
@@ -20,6 +25,7 @@ import { Card } from '../../primitives/Card';
 import type { IconName } from '../../primitives/Icon';
 import { IconButton } from '../../primitives/IconTile';
 import { Row, Stack } from '../../primitives/Layout';
+import { Hint } from '../../primitives/Notice';
 import { ProgressBar } from '../../primitives/ProgressBar';
 import { Ring } from '../../primitives/Ring';
 import { Text } from '../../primitives/Text';
@@ -146,6 +152,11 @@ export function MedicineCard({ overview, medicine }: MedicineCardProps) {
             <Text variant="smallStrong" tone="warning">{` · ${t('sync.notSentYet')}`}</Text>
           )}
         </Text>
+        {lastDoseNeedsAdvice(overview, status, words.region, now) && (
+          <Hint icon="alert" tone="error">
+            {t('status.lastOutsideLimits')}
+          </Hint>
+        )}
       </Stack>
     </Card>
   );

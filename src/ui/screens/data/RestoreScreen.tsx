@@ -10,7 +10,7 @@ import { ageAndWeight } from '../../../i18n/childPhrases';
 import { dotted } from '../../../i18n/words';
 import { ChildAvatar } from '../../components/ChildAvatar';
 import { StackScreen } from '../../components/Screen';
-import { useCaregiver, useWords } from '../../hooks/appContext';
+import { useCaregiver, useSetting, useWords } from '../../hooks/appContext';
 import { useNow } from '../../hooks/useNow';
 import { useTask } from '../../hooks/useTask';
 import { Button } from '../../primitives/Button';
@@ -32,7 +32,7 @@ function AgeAndWeight({ child }: { child: ChildProfile }) {
   return (
     <>
       <Text variant="small" tone="second">
-        {ageAndWeight(words, child, now)}
+        {ageAndWeight(words, child, useSetting('weightUnit'), now)}
       </Text>
       {latest && weightForAge(latest.weightKg, child.birthDate, latest.recordedAt) !== 'usual' && (
         <Hint icon="weight" tone="warning">

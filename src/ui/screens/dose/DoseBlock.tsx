@@ -39,11 +39,15 @@ export function DoseBlock({ form: { child, check, status, values, now } }: { for
   );
 }
 
-const QUICK_REASONS = ['given', 'clinician', 'pack'] as const;
+/** The likeliest first, since the second line of chips can lie under the fold. */
+const QUICK_REASONS = {
+  error: ['given', 'clinician', 'pack'],
+  warning: ['pack', 'given', 'clinician'],
+} as const;
 
 export function OverrideReason({ form }: { form: DoseForm }) {
   const { t } = useWords();
-  const quick: string[] = QUICK_REASONS.map((reason) => t(`block.reason.${reason}`));
+  const quick: string[] = QUICK_REASONS[blockTone(form.check)].map((reason) => t(`block.reason.${reason}`));
   const another = t('block.anotherReason');
   const [typing, setTyping] = useState(form.reason !== '' && !quick.includes(form.reason));
 

@@ -1,6 +1,5 @@
 import { weightForAge } from '../../../domain/children/weight';
 import { amountRange, mgIn, suggestAmount } from '../../../domain/dosing/amount';
-import { weightText } from '../../../i18n/childPhrases';
 import { amountText, mgRangeText, mgText } from '../../../i18n/dosePhrases';
 import { dotted } from '../../../i18n/words';
 import { useWords } from '../../hooks/appContext';
@@ -20,7 +19,7 @@ export function DoseGuidance({ form }: { form: DoseForm }) {
 
   const range = { lowMg: status.caps.lowMg, highMg: status.caps.doseMg };
   const amounts = strength && amountRange(range, strength);
-  const suggestion = form.edited ? null : status.suggestion;
+  const suggestion = form.edited || form.moved ? null : status.suggestion;
   const suggested = suggestion && strength && suggestAmount(suggestion, strength);
   const measurable =
     strength &&
@@ -55,7 +54,8 @@ export function DoseGuidance({ form }: { form: DoseForm }) {
       )}
       <Text variant="small" tone="second" centred>
         {t('dose.range', {
-          weight: weightText(words, child.weightKg),
+          // Not rounded, or 22 lb would read as 10 kg beside a limit of 99.8 mg.
+          weight: t('units.kg', { value: format.number(child.weightKg, 2) }),
           range: dotted(mgRangeText(words, range.lowMg, range.highMg), measurable),
         })}
       </Text>

@@ -106,7 +106,8 @@ export function DoseMeasure({ form, startFolded }: DoseMeasureProps) {
   }
 
   function step(direction: 1 | -1) {
-    const next = stepAmount(amount ?? 0, direction);
+    const startsWhole = !amount && direction > 0 && strength?.form !== 'liquid';
+    const next = startsWhole ? 1 : stepAmount(amount ?? 0, direction);
     if (next > 0) form.set('amount', format.number(next));
   }
 
@@ -135,7 +136,7 @@ export function DoseMeasure({ form, startFolded }: DoseMeasureProps) {
                 {amount
                   ? dotted(
                       mgText(words, mg),
-                      mgPerKgText(words, mg, child.weightKg),
+                      mgPerKgText(words, mg, child.weightKg, isOver ? 2 : 1),
                       isOver && t('dose.overLimit'),
                     )
                   : t('form.typeOrStep')}

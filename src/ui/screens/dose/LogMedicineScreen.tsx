@@ -21,6 +21,7 @@ import { PINNED_TEXT_GROWTH } from '../../theme/tokens';
 import { AboutMedicineSheet } from './AboutMedicineSheet';
 import { DoseBlock, OverrideReason } from './DoseBlock';
 import { DoseMeasure } from './DoseMeasure';
+import { MoveDoseButtons } from './MoveDoseButtons';
 import { SaveDoseButton } from './SaveDoseButton';
 import { useDoseForm } from './useDoseForm';
 
@@ -31,12 +32,13 @@ export const LogMedicineScreen = forRouteChild<RootStackParams['LogMedicine']>(f
   const words = useWords();
   const { t } = words;
   const form = useDoseForm(overview, params);
-  const { child, edited, check, values } = form;
+  const { child, edited, moved, check, values } = form;
   const [showNote, setShowNote] = useState(values.note !== '');
   const [showAbout, setShowAbout] = useState(false);
   // A block that typing causes stands under the amount, where it can't push the stepper from under a thumb.
   const isAboutAmount =
     check.breaches.every((breach) => 'capMg' in breach) && form.status.wait?.heldBy !== 'dayMg';
+  const asksForReason = check.level !== 'clear' && (form.isBlocked || !!edited?.overrideReason);
 
   const footer = (
     <>
@@ -48,7 +50,7 @@ export const LogMedicineScreen = forRouteChild<RootStackParams['LogMedicine']>(f
   );
   return (
     <StackScreen
-      title={t(edited ? 'dose.edit' : 'dose.log')}
+      title={t(edited ? 'dose.edit' : moved ? 'dose.move' : 'dose.log')}
       child={child}
       subtitle={dotted(child.name, child.weightKg !== null && weightText(words, child.weightKg))}
       footer={footer}
@@ -60,6 +62,7 @@ export const LogMedicineScreen = forRouteChild<RootStackParams['LogMedicine']>(f
         nameOf={(medicine) => medicineName(words, medicine)}
         onSelect={form.chooseMedicine}
       />
+      {moved && <Hint icon="info">{t('dose.moveHint', { name: child.name })}</Hint>}
       <BlindSpotHint child={child} />
       {!isAboutAmount && <DoseBlock form={form} />}
       <DoseMeasure
@@ -68,9 +71,7 @@ export const LogMedicineScreen = forRouteChild<RootStackParams['LogMedicine']>(f
         startFolded={!isAboutAmount && !edited && form.amount !== null}
       />
       {isAboutAmount && <DoseBlock form={form} />}
-      {check.level !== 'clear' && (form.isBlocked || !!edited?.overrideReason) && (
-        <OverrideReason form={form} />
-      )}
+      {(asksForReason || !!form.errorOf('reason')) && <OverrideReason form={form} />}
       <TimeField
         value={values.time}
         storedAt={edited?.givenAt}
@@ -100,7 +101,8 @@ export const LogMedicineScreen = forRouteChild<RootStackParams['LogMedicine']>(f
           onPress={() => setShowAbout(true)}
         />
       </Row>
-      {edited && <DeleteEntryButton entry={edited} onDeleted={form.close} />}
+      {edited && <MoveDoseButtons dose={edited} />}
+      {edited && <DeleteEntryButton entry={edited} child={child} onDeleted={form.close} />}
       {showAbout && <AboutMedicineSheet medicine={values.medicine} onClose={() => setShowAbout(false)} />}
     </StackScreen>
   );

@@ -11,6 +11,7 @@ import {
   mgText,
   strengthText,
 } from '../../../i18n/dosePhrases';
+import { factsForAdvice } from '../../../i18n/limitPhrases';
 import { dayAndTime } from '../../../i18n/timePhrases';
 import { capitalised, dotted } from '../../../i18n/words';
 import { timeProblemText } from '../../components/TimeField';
@@ -29,7 +30,7 @@ export function SaveDoseButton({ form }: { form: DoseForm }) {
   const needsReason = isBlocked && !reason.trim();
 
   async function isIntended(typed: number, bottle: Strength): Promise<boolean> {
-    const previous = form.edited ?? form.status.lastDose;
+    const previous = form.edited ?? form.moved ?? form.status.lastDose;
     const wasConfirmedBefore = previous && amountOf(previous) === typed && isSameStrength(previous, bottle);
     if (wasConfirmedBefore || !isLargeAmount(typed, bottle.form)) return true;
     const title = t('dose.largeTitle', { amount: amountWithStrength(words, typed, bottle) });
@@ -51,6 +52,7 @@ export function SaveDoseButton({ form }: { form: DoseForm }) {
       time,
       note: optionalText(note),
       override,
+      movedFromId: form.moved?.id,
     };
     const result = await form.write((tx) => saveDose(tx, draft));
     if (result.outcome === 'badTime') return form.reject('time', timeProblemText(words, result.problem));
@@ -62,12 +64,12 @@ export function SaveDoseButton({ form }: { form: DoseForm }) {
     if (isBlocked && result.check.level === 'red') {
       await tell({
         title: t('dose.adviceTitle'),
-        body: t('dose.adviceBody', { name }),
+        body: `${t('dose.adviceBody', { name })}\n\n${factsForAdvice(words, child, result.dose, result.check)}`,
         tone: 'error',
         icon: 'urgent',
       });
     }
-    form.offerUndo(t('dose.saved', { dose: doseTitle(words, result.dose), name }), result.change);
+    form.offerUndo([result.change, ...result.alsoChanged], { entry: doseTitle(words, result.dose), name });
   }
 
   const what =

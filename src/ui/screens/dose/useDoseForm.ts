@@ -39,12 +39,13 @@ function amountProblem(words: Words, text: string, { form }: Strength): string |
 /** What is typed in Log Medicine, and what the rules say of it at this moment. */
 export function useDoseForm(
   live: ChildOverview,
-  { medicine: asked, dose: edited }: RootStackParams['LogMedicine'],
+  { medicine: asked, dose: edited, moved }: RootStackParams['LogMedicine'],
 ) {
   const { words, device } = useHost();
   const { t, format, region } = words;
   const now = useNow();
   const [id] = useState(() => edited?.id ?? device.newId());
+  const recorded = edited ?? moved;
   const { child } = live;
   const { sync } = useServices();
   useEffect(() => void sync.refresh(), [sync]);
@@ -52,7 +53,7 @@ export function useDoseForm(
 
   function lastUse(medicine: Medicine): Pick<DoseValues, 'medicine' | 'strength' | 'amount'> {
     const { strength, amount } = repeatOf(overview, statusOf(overview, medicine, region, now), now);
-    return { medicine, strength, amount: amount && !edited ? format.number(amount) : '' };
+    return { medicine, strength, amount: amount && !recorded ? format.number(amount) : '' };
   }
 
   const valuesOf = (dose: Dose): DoseValues => ({
@@ -66,8 +67,8 @@ export function useDoseForm(
   });
 
   const [initial] = useState<DoseValues>(() =>
-    edited
-      ? valuesOf(edited)
+    recorded
+      ? valuesOf(recorded)
       : {
           ...lastUse(asked ?? newest(overview.doses, timeOf)?.medicine ?? 'paracetamol'),
           time: RIGHT_NOW,
@@ -104,6 +105,7 @@ export function useDoseForm(
     id,
     child,
     edited,
+    moved,
     now,
     status,
     check,
@@ -117,7 +119,7 @@ export function useDoseForm(
 
     chooseMedicine(chosen: Medicine) {
       if (chosen === medicine) return;
-      const last = chosen === edited?.medicine ? initial : lastUse(chosen);
+      const last = chosen === recorded?.medicine ? initial : lastUse(chosen);
       form.set('medicine', chosen);
       form.set('strength', last.strength);
       form.set('amount', last.amount);

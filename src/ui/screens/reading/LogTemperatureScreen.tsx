@@ -75,10 +75,7 @@ export const LogTemperatureScreen = forRouteChild<RootStackParams['LogTemperatur
     if (result.outcome === 'badTime') return form.reject('time', timeProblemText(words, result.problem));
     device.vibrate('saved');
     form.close();
-    form.offerUndo(
-      t('reading.saved', { temperature: temperatureText(words, temperature, unit), name }),
-      result.change,
-    );
+    form.offerUndo([result.change], { entry: temperatureText(words, temperature, unit), name });
   }
 
   const saveLabel = temperature
@@ -128,7 +125,7 @@ export const LogTemperatureScreen = forRouteChild<RootStackParams['LogTemperatur
         error={form.errorOf('note')}
         onChangeText={(text) => form.set('note', text)}
       />
-      {reading && <DeleteEntryButton entry={reading} onDeleted={form.close} />}
+      {reading && <DeleteEntryButton entry={reading} child={child} onDeleted={form.close} />}
     </StackScreen>
   );
 });

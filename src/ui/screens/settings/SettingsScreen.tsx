@@ -23,6 +23,7 @@ import { SwitchRow } from '../../primitives/SwitchRow';
 function Children() {
   const words = useWords();
   const navigation = useNavigation();
+  const weightUnit = useSetting('weightUnit');
   const now = useNow();
   return (
     <Section title={words.t('settings.children')}>
@@ -31,7 +32,7 @@ function Children() {
           key={child.id}
           leading={<ChildAvatar child={child} />}
           title={child.name}
-          detail={ageAndWeight(words, child, now)}
+          detail={ageAndWeight(words, child, weightUnit, now)}
           onPress={() => navigation.navigate('Profile', { childId: child.id })}
         />
       ))}

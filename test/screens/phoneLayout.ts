@@ -15,7 +15,7 @@ function readViews() {
   }
 
   const LAYOUT =
-    /^(flex-|align-|justify-content|(min-|max-)?(width|height)$|(row|column)-gap|position$|((margin|padding|border)-)?(top|right|bottom|left)(-width)?$)/;
+    /^(flex-|align-|justify-content|(min-|max-)?(width|height)$|(row|column)-gap|position$|border-top-style|((margin|padding|border)-)?(top|right|bottom|left)(-width)?$)/;
   const names = [...getComputedStyle(document.body)].filter((name) => LAYOUT.test(name));
 
   function read(element) {
@@ -96,7 +96,7 @@ function toYogaNode(yoga, config, view) {
     node.setPosition(yoga.Edge[edge], length(side));
     node.setMargin(yoga.Edge[edge], length(`margin-${side}`));
     node.setPadding(yoga.Edge[edge], length(`padding-${side}`));
-    node.setBorder(yoga.Edge[edge], length(`border-${side}-width`));
+    if (style['border-top-style'] !== 'none') node.setBorder(yoga.Edge[edge], length(`border-${side}-width`));
   }
   if (view.scrolls) node.setOverflow(yoga.Overflow.Scroll);
 
@@ -106,12 +106,12 @@ function toYogaNode(yoga, config, view) {
   return node;
 }
 
-// Words are wrapped only roughly here, so a line more or less is no difference.
-const differs = (onPhone, inBrowser) => Math.abs(onPhone - inBrowser) > Math.max(24, inBrowser * 0.4);
+const differs = (a, b, factor) => Math.max(a, b) > Math.min(a, b) * factor;
 
 function differences(view, node) {
   const { width, height } = node.getComputedLayout();
-  if (view.isControl && (differs(width, view.width) || differs(height, view.height)))
+  // Words are wrapped only roughly here, so a line more or less is no difference.
+  if (view.isControl && (differs(width, view.width, 1.5) || differs(height, view.height, 2)))
     return [`${view.name}: ${width}×${height} on a phone, ${view.width}×${view.height} in the browser`];
   return view.children.flatMap((child, index) => differences(child, node.getChild(index)));
 }

@@ -54,7 +54,12 @@ tr { break-inside: avoid; }
 footer { margin-top: 12px; }
 @media print { body { padding: 0; } }
 @media print, (min-width: 600px) { td:nth-child(-n + 2) { white-space: nowrap; } }
-@media screen and (max-width: 599px) { figure { overflow-x: auto; } figure > svg { min-width: 600px; } }`;
+@media screen and (max-width: 599px) {
+  dl { grid-template-columns: 1fr 1fr; }
+  figure > svg { font-size: 20px; overflow: visible; }
+  td:first-child { min-width: 6em; }
+  td:nth-child(2) { min-width: 4.5em; }
+}`;
 
 const path = ({
   d,

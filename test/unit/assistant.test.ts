@@ -142,3 +142,19 @@ test('only known shortcut links are followed', () => {
   });
   expect(parseAssistantLink('feverlight://assistant/erase')).toBeNull();
 });
+
+test('a slow link is not waited for until the request has expired', async () => {
+  const slow = await testPhone();
+  await slow.addChild();
+  jest.useFakeTimers({ now: slow.world.now });
+  Object.defineProperty(slow.world, 'now', { get: () => Date.now() });
+  slow.sync.refresh = () => new Promise(() => {});
+  const reply = slow.assistant({
+    id: 'cold',
+    expiresAt: Date.now() + 2000,
+    command: 'doseStatus',
+    medicine: 'ibuprofen',
+  });
+  await jest.advanceTimersByTimeAsync(3000).finally(jest.useRealTimers);
+  expect((await reply).speech).toMatch(/^Allowed now/);
+});

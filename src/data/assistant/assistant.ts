@@ -27,6 +27,8 @@ export interface AssistantReply {
 }
 
 const SYNC_WAIT = 3000;
+/** Kept back from the wait, so that a slow start and a slow link don't make the request expire. */
+const TIME_TO_SAVE = 500;
 
 const say = (speech: string): AssistantReply => ({ speech, needsAnswer: false });
 const ask = (speech: string): AssistantReply => ({ speech, needsAnswer: true });
@@ -41,14 +43,18 @@ interface Dependencies {
 /** The one handler behind Siri, Android's shortcuts and any other assistant. */
 export function createAssistant({ store, words, sync, rebuildReminders }: Dependencies) {
   const { t } = words;
-  const briefly = (work: Promise<unknown>) => Promise.allSettled([within(SYNC_WAIT, work)]);
+  const briefly = (work: Promise<unknown>, timeLeft = SYNC_WAIT) =>
+    Promise.allSettled([within(Math.min(timeLeft, SYNC_WAIT), work)]);
 
   async function run(
     { id, expiresAt }: AssistantRequest,
     childId: string,
     command: (context: CommandContext) => string | Promise<string>,
   ): Promise<AssistantReply> {
-    const [catchUp] = await briefly(sync.refresh());
+    const [catchUp] = await briefly(
+      sync.refresh(),
+      Math.max(0, expiresAt - store.device.now() - TIME_TO_SAVE),
+    );
     const { speech, child, saved } = await store.write(async (tx) => {
       const [profile, ...recorded] = await Promise.all([
         requireChild(tx, childId),

@@ -30,6 +30,8 @@ export const expoDevice = {
 
   onActiveChange(listener) {
     const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+    // A launch by Siri begins in the background, so no change is reported.
+    if (AppState.currentState === 'background') listener(false);
     return () => subscription.remove();
   },
 

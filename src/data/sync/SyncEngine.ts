@@ -70,6 +70,8 @@ export class SyncEngine {
   setActive(active: boolean): void {
     this.active = active;
     this.doubt();
+    // An overdue check would fire as Siri wakes the app, and end the session that Siri is waiting on.
+    clearTimeout(this.timer);
     if (active) void this.refresh();
   }
 

@@ -113,7 +113,9 @@ const useStyles = themedStyles((palette) => ({
   number: { justifyContent: 'center', alignItems: 'flex-end' },
   input: {
     ...fieldSurface(palette),
-    ...TYPE.hero,
+    // No line height: iOS would put all of the spare room above the digits.
+    fontFamily: TYPE.hero.fontFamily,
+    letterSpacing: TYPE.hero.letterSpacing,
     maxWidth: '100%',
     paddingHorizontal: 0,
     paddingVertical: 0,

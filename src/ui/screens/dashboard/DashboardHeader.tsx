@@ -79,7 +79,7 @@ export const DashboardHeader = memo(function DashboardHeader({ child }: { child:
             </Text>
             <Icon name="down" colour={usePalette().text} />
           </Row>
-          <Text variant="small" tone="second">
+          <Text variant="small" tone="second" maxFontSizeMultiplier={PINNED_TEXT_GROWTH}>
             {facts}
           </Text>
         </Stack>

@@ -76,7 +76,7 @@ function Entries({ overview, filter }: ChildScreenProps & { filter: Filter }) {
     <FlashList
       data={lines}
       // The rows in view come first. Those below follow with the first page from the database.
-      drawDistance={isPlaceholderData ? 0 : undefined}
+      drawDistance={isPlaceholderData ? 0 : 250}
       keyExtractor={(line) => (typeof line === 'number' ? String(line) : line.id)}
       getItemType={(line) => typeof line}
       renderItem={({ item }) => <HistoryLine line={item} child={child} />}

@@ -22,7 +22,7 @@ export const aChild = (fields = {}) => ({
   createdAt: 0,
   weightKg: 10,
   avoid: {},
-  adviceTaken: null,
+  adviceTaken: [],
   ...fields,
 });
 

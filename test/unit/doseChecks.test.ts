@@ -63,7 +63,7 @@ describe('75 mg/kg of paracetamol in 24 hours', () => {
     expect(doseStatus(aSituation({ doses, now: at('08:00', 7) })).allowed).toBe(true);
   });
 
-  const advised = aChild({ adviceTaken: { recordedAt: at('09:00'), excessMgPerKg: 75 } });
+  const advised = aChild({ adviceTaken: [{ recordedAt: at('09:00'), excessMgPerKg: 75 }] });
 
   test('returns when an earlier dose syncs late, or the weight is corrected downwards', () => {
     const loggedOffline = aDose({ givenAt: at('05:00'), updatedAt: at('05:00') });
@@ -71,6 +71,12 @@ describe('75 mg/kg of paracetamol in 24 hours', () => {
     expect(paracetamolExcess({ ...advised, weightKg: 5 }, doses, at('10:00'))).toMatchObject({
       mgPerKg: 150,
     });
+  });
+
+  test('gives the figure of a second excess, not of a larger one that is settled', () => {
+    const child = aChild({ adviceTaken: [{ recordedAt: at('11:00', -3), excessMgPerKg: 120 }] });
+    const first = aDose({ mg: 1200, givenAt: at('10:00', -3) });
+    expect(paracetamolExcess(child, [first, ...doses], at('10:00'))).toMatchObject({ mg: 750, mgPerKg: 75 });
   });
 
   test('ends with advice, and returns for a dose that the advice did not know of', () => {

@@ -15,7 +15,7 @@ export interface ChildProfile extends Child {
   weightKg: number | null;
   /** Each medicine to avoid, with the reason. */
   avoid: Partial<Record<Medicine, string>>;
-  adviceTaken: Pick<ProfileEntry, 'recordedAt' | 'excessMgPerKg'> | null;
+  adviceTaken: Pick<ProfileEntry, 'recordedAt' | 'excessMgPerKg'>[];
 }
 
 const recordedAt = (entry: ProfileEntry) => entry.recordedAt;
@@ -36,7 +36,6 @@ export function buildProfiles(children: Child[], allEntries: ProfileEntry[]): Ch
     const ids = [child.id, ...duplicates.map(({ id }) => id)];
     const entries = allEntries.filter((entry) => !entry.deleted && ids.includes(entry.childId));
     const weighings = oldestFirst(entries.filter(isWeighing), recordedAt).reverse();
-    const advice = entries.filter((entry) => entry.kind === 'adviceTaken');
     return {
       ...child,
       duplicates,
@@ -44,7 +43,7 @@ export function buildProfiles(children: Child[], allEntries: ProfileEntry[]): Ch
       weighings,
       weightKg: weighings[0]?.weightKg ?? null,
       avoid: medicinesToAvoid(entries),
-      adviceTaken: newest(advice, recordedAt),
+      adviceTaken: entries.filter((entry) => entry.kind === 'adviceTaken'),
     };
   });
   return oldestFirst(profiles, (profile) => profile.createdAt);

@@ -23,27 +23,25 @@ export function paracetamolExcess(
   const { mgPerKg, lastsDays } = ADVICE_LIMITS.paracetamolExcess;
   const weightKg = weightToCheckAgainst(child, now);
   const given = dosesOf('paracetamol', doses);
-  const days = given
+  const isSettled = (excess: ParacetamolExcess) =>
+    child.adviceTaken.some(
+      ({ recordedAt, excessMgPerKg }) =>
+        recordedAt >= excess.knownSince && (excessMgPerKg ?? 0) >= excess.mgPerKg,
+    );
+  const unsettled = given
     .filter((dose) => now - dose.givenAt < lastsDays * DAY)
     .map((dose) => windowEndingAt(dose.givenAt, given))
+    .filter((day) => totalMicrograms(day) >= forWeight(mgPerKg, weightKg))
     .map((day) => ({
-      total: totalMicrograms(day),
+      mg: toMg(totalMicrograms(day)),
+      mgPerKg: Math.ceil(totalMicrograms(day) / forWeight(1, weightKg)),
       // A dose that was backdated after the call is news that the advice did not cover.
       knownSince: day.reduce((latest, dose) => Math.max(latest, dose.givenAt, dose.updatedAt), 0),
     }))
-    .filter(({ total }) => total >= forWeight(mgPerKg, weightKg));
-  if (days.length === 0) return null;
-
-  const most = Math.max(...days.map(({ total }) => total));
-  const excess = {
-    mg: toMg(most),
-    mgPerKg: Math.ceil(most / forWeight(1, weightKg)),
-    knownSince: Math.max(...days.map(({ knownSince }) => knownSince)),
-  };
-  const advice = child.adviceTaken;
-  const isSettled =
-    advice && advice.recordedAt >= excess.knownSince && (advice.excessMgPerKg ?? 0) >= excess.mgPerKg;
-  return isSettled ? null : excess;
+    .filter((excess) => !isSettled(excess));
+  if (unsettled.length === 0) return null;
+  const most = (figure: keyof ParacetamolExcess) => Math.max(...unsettled.map((excess) => excess[figure]));
+  return { mg: most('mg'), mgPerKg: most('mgPerKg'), knownSince: most('knownSince') };
 }
 
 /** A reason not to give the medicine that no amount of waiting removes. */

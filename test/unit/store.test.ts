@@ -210,3 +210,11 @@ test('correcting a dose’s medicine forgets the bottle that was never used', as
   await phone.dose(ada, { id: dose.id });
   expect((await phone.overview(ada)).medicineSettings).toMatchObject([{ medicine: 'paracetamol' }]);
 });
+
+test('a dose moved from a sibling leaves her record, and doesn’t bring her bottle with it', async () => {
+  const ben = await phone.addChild({ name: 'Ben' });
+  const { dose } = await phone.dose(ada);
+  await phone.dose(ben, { movedFromId: dose.id });
+  expect((await phone.overview(ada)).doses).toEqual([]);
+  expect(await phone.overview(ben)).toMatchObject({ doses: [{ mg: 120 }], medicineSettings: [] });
+});

@@ -58,11 +58,11 @@ export async function saveDose(tx: Transaction, draft: DoseDraft): Promise<DoseO
   await tx.put('doses', [dose]);
   if (change.before) await forgetUnusedBottle(tx, change.before);
 
-  // Correcting or backdating an earlier dose says nothing of the bottle in use now.
+  // Correcting or backdating an earlier dose, or moving one from another child, says nothing of the bottle in use now.
   const isLatest = !doses.some(
     (other) => other.medicine === medicine && other.id !== dose.id && other.givenAt > givenAt,
   );
-  if (isLatest) {
+  if (isLatest && !draft.movedFromId) {
     const bottle = { ...strength, childId: child.id, medicine, lastVolumeMl: dose.volumeMl, updatedAt: now };
     await putRows(tx.db, medicineSettings, [bottle satisfies MedicineSetting]);
   }

@@ -218,6 +218,15 @@ test('a child who was deleted and added again comes back as one, with no dose do
   expect(await phone.overviews()).toMatchObject([{ doses: [{}, {}], readings: [{}] }]);
 });
 
+test('backups from before and after a child was deleted and added again give one child', async () => {
+  const old = await testPhone();
+  await old.restore(FILE);
+  await old.run(deleteChild, 'ada');
+  await old.addChild();
+  for (const file of [FILE, await old.export()]) await phone.restore(file);
+  expect(await phone.overviews()).toMatchObject([{ doses: [{ id: 'd' }] }]);
+});
+
 test('in a family, a file never changes another member’s dose', async () => {
   await phone.restore(FILE);
   await phone.store.changeSettings({ family: { id: 'ours' } });

@@ -31,14 +31,7 @@ export async function purgeDeleted(tx: Transaction): Promise<void> {
     const isOld = lt(table.updatedAt, cutOff);
     await tx.db.delete(table).where(and(eq(table.deleted, true), isOld, owesNobody));
   }
-  // Their owner can still bring these back, and their records would not be pulled a second time.
-  const mayReturn = Object.entries(tx.settings.unseenDeletions).filter(
-    ([, deletedAt]) => deletedAt >= cutOff,
-  );
-  const kept = [
-    ...(await selectRecords(tx.db, 'children')).map(({ id }) => id),
-    ...mayReturn.map(([id]) => id),
-  ];
+  const kept = (await selectRecords(tx.db, 'children')).map(({ id }) => id);
   for (const table of CHILD_TABLES) await tx.db.delete(table).where(notInArray(table.childId, kept));
   await tx.changeSettings({ purgedAt: tx.now });
   tx.emptiesLog = true;

@@ -21,8 +21,6 @@ export interface Settings extends Caregiver {
   /** Keys of the double-dose alerts that were settled on this phone. */
   settledAlerts: string[];
   purgedAt: Instant;
-  /** When each child was deleted of whom this phone has seen only the marker. */
-  unseenDeletions: Record<string, Instant>;
 
   syncEnabled: boolean;
   family: Family | null;
@@ -32,6 +30,8 @@ export interface Settings extends Caregiver {
   alsoInFamily: string[];
   /** On the server's clock. This phone holds all that was synced before it. */
   pulledUntil: Record<RecordKind, Instant>;
+  /** A child has arrived whose records may lie behind those cursors, as when one is brought back. */
+  mustPullAll: boolean;
   lastSyncedAt: Instant | null;
 }
 
@@ -40,6 +40,7 @@ export const NO_FAMILY = {
   keptLocalIds: [],
   alsoInFamily: [],
   pulledUntil: { children: 0, profileEntries: 0, doses: 0, readings: 0 },
+  mustPullAll: false,
   lastSyncedAt: null,
 } satisfies Partial<Settings>;
 
@@ -57,7 +58,6 @@ export const freshSettings = ({ newId, locale }: Device): Settings => ({
   voiceEnabled: true,
   settledAlerts: [],
   purgedAt: 0,
-  unseenDeletions: {},
   syncEnabled: false,
   caregiverName: null,
   ...NO_FAMILY,

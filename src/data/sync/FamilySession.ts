@@ -2,6 +2,7 @@ import type { Family } from '../../domain/family/family';
 import { RECORD_KINDS, type Instant, type RecordKind } from '../../domain/records';
 import { MINUTE } from '../../domain/time';
 import { coalesced } from '../async';
+import { NO_FAMILY, type Settings } from '../store/settings';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/Transaction';
 import type { FamilyLink, News } from './FamilyServer';
@@ -14,10 +15,16 @@ const PULL_OVERLAP = 2 * MINUTE;
 
 interface SessionEvents {
   onSent(): void;
-  /** More arrived at once than a listener carries. The next pull brings the rest. */
+  /** There may be more than a listener has brought. The next pull brings the rest. */
   onBehind(): void;
   /** A listener failed, or what it brought could not be stored. */
   onBroken(error: unknown): void;
+}
+
+function cursorsFor({ pulledUntil, mustPullAll, alsoInFamily }: Settings) {
+  if (mustPullAll) return NO_FAMILY.pulledUntil;
+  // The family's version of such a profile was not stored, and is needed once this phone's is deleted.
+  return alsoInFamily.length > 0 ? { ...pulledUntil, children: 0 } : pulledUntil;
 }
 
 function advanceCursor(tx: Transaction, kind: RecordKind, to: Instant) {
@@ -44,23 +51,24 @@ export class FamilySession {
    */
   async catchUp(): Promise<void> {
     const { server, familyId } = this.link;
-    const { pulledUntil, alsoInFamily } = this.store.settings.getState();
-    // The family's version of such a profile was not stored, and is needed once this phone's is deleted.
-    const cursors = alsoInFamily.length > 0 ? { ...pulledUntil, children: 0 } : pulledUntil;
+    const cursors = cursorsFor(this.store.settings.getState());
     const startedAt = this.store.device.now();
     const pull = async (kind: RecordKind) => ({
       kind,
       ...(await server.pull(familyId, kind, Math.max(0, cursors[kind] - PULL_OVERLAP))),
     });
     const pulled = await this.unlessStopped(Promise.all(RECORD_KINDS.map(pull)));
-    await this.write(async (tx) => {
+    const isWhole = await this.write(async (tx) => {
       if (!this.hasPulled) await retryRefused(tx);
       for (const { kind, documents, syncedAt } of pulled) {
         await applyIncoming(tx, this.link, kind, documents);
         await advanceCursor(tx, kind, syncedAt);
       }
-      await tx.changeSettings({ lastSyncedAt: startedAt });
+      if (tx.settings.mustPullAll && RECORD_KINDS.some((kind) => cursors[kind] > 0)) return false;
+      await tx.changeSettings({ lastSyncedAt: startedAt, mustPullAll: false });
+      return true;
     });
+    if (!isWhole) return this.catchUp();
     if (!this.hasPulled) this.watchFamily();
     this.hasPulled = true;
   }
@@ -97,8 +105,10 @@ export class FamilySession {
     const { pulledUntil } = this.store.settings.getState();
     for (const kind of RECORD_KINDS) {
       const onNews = ({ documents, mayBeMore }: News) => {
-        if (mayBeMore) onBehind();
-        this.write((tx) => applyIncoming(tx, this.link, kind, documents)).catch(onBroken);
+        this.write(async (tx) => {
+          await applyIncoming(tx, this.link, kind, documents);
+          if (mayBeMore || tx.settings.mustPullAll) onBehind();
+        }).catch(onBroken);
       };
       server.watch(familyId, kind, pulledUntil[kind], onNews, onBroken);
     }

@@ -22,10 +22,12 @@ export interface RestoreQuestions {
 const survivors = (children: Child[]) => resolveMerges(children).map(({ child }) => child);
 const isAmong = (children: Child[], { id }: Child) => children.some((child) => child.id === id);
 
+const onlyLiveIn = (here: Child[], there: Child[]) =>
+  survivors(here).filter(({ id }) => !there.some((child) => child.id === id && !child.deleted));
+
 export function restoreQuestions(inFile: Child[], onPhone: Child[]): RestoreQuestions {
-  const addedByHand = survivors(onPhone).filter((child) => !isAmong(inFile, child));
-  const live = onPhone.filter(({ deleted }) => !deleted);
-  const arriving = survivors(inFile).filter((child) => !isAmong(live, child));
+  const addedByHand = onlyLiveIn(onPhone, inFile);
+  const arriving = onlyLiveIn(inFile, onPhone);
   const pairs = arriving.flatMap((restored) =>
     addedByHand
       .filter((existing) => existing.birthDate === restored.birthDate || haveSameName(existing, restored))

@@ -89,7 +89,7 @@ export const family = {
     questionBody: 'Nothing about {{name}} is shared until you choose.',
     oneWayTitle: 'The family can’t see your doses for {{name}}',
     oneWayBody:
-      '{{name}} is in this family already, and their doses reach you. Sharing sends them all that this phone holds for {{name}}.',
+      '{{name}} is in this family already, so doses can be missing on both sides. Sharing sends them all that this phone holds for {{name}}.',
     oneWayShare: 'Share my records too',
     inFamily: '{{age}}, in the family',
     add: 'Add to the family',

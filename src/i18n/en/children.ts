@@ -55,7 +55,6 @@ export const children = {
     title: 'New weight',
     intro: 'Enter today’s weight. Earlier ones stay on the profile.',
     save: 'Save weight for {{name}}',
-    saved: '{{weight}} saved for {{name}}',
     missingTitle: 'Add {{name}}’s weight',
     missingBody: 'Without it there is no dose guidance, and no mg limit by weight.',
     add: 'Add weight',

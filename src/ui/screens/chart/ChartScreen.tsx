@@ -13,7 +13,6 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { TabHeader } from '../../components/TabHeader';
 import { useSetting, useWords } from '../../hooks/appContext';
-import { useIsNarrow } from '../../theme/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../../primitives/Button';
 import { Card } from '../../primitives/Card';
@@ -22,6 +21,7 @@ import { Row } from '../../primitives/Layout';
 import { ScrollArea } from '../../primitives/ScrollArea';
 import { Text } from '../../primitives/Text';
 import { SPACE } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { EntryStepper } from './EntryStepper';
 
 const RANGES = [

@@ -31,7 +31,7 @@ export const WeightScreen = forRouteChild(function Weight({ overview: { child } 
       await tx.changeSettings({ weightUnit: unit });
     });
     form.close();
-    showToast({ message: t('weight.saved', { weight: weightText(words, kg, unit), name }) });
+    showToast({ message: t('form.saved', { entry: weightText(words, kg, unit), name }) });
   }
 
   return (

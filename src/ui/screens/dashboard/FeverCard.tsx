@@ -13,7 +13,6 @@ import { ago } from '../../../i18n/timePhrases';
 import { dotted } from '../../../i18n/words';
 import { SeverityPill } from '../../components/SeverityPill';
 import { useSetting, useWords } from '../../hooks/appContext';
-import { useIsNarrow } from '../../theme/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../../primitives/Button';
 import { Card } from '../../primitives/Card';
@@ -22,6 +21,7 @@ import { Text } from '../../primitives/Text';
 import { withOpacity } from '../../theme/palette';
 import { usePalette } from '../../theme/theme';
 import { SPACE } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 
 function Trend({ readings, colour }: { readings: Reading[]; colour: string }) {
   const size = { width: useIsNarrow() ? 72 : 112, height: 48 };

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import {
+  lastDoseNeedsAdvice,
   repeatOf,
   statusOf,
-  lastDoseNeedsAdvice,
   type ChildOverview,
 } from '../../../domain/children/overview';
 import { suggestAmount } from '../../../domain/dosing/amount';
@@ -19,7 +19,6 @@ import { clockTime, duration, when } from '../../../i18n/timePhrases';
 import type { Words } from '../../../i18n/words';
 import { BlindSpotHint } from '../../components/BlindSpotHint';
 import { useCaregiver, useWords } from '../../hooks/appContext';
-import { useIsNarrow } from '../../theme/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { Card } from '../../primitives/Card';
 import type { IconName } from '../../primitives/Icon';
@@ -31,6 +30,7 @@ import { Ring } from '../../primitives/Ring';
 import { Text } from '../../primitives/Text';
 import { bright, withOpacity, type Palette } from '../../theme/palette';
 import { usePalette } from '../../theme/theme';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 
 interface MedicineCardProps {
   overview: ChildOverview;
